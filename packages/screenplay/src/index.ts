@@ -1,0 +1,3 @@
+export * from './document';
+export * from './languages';
+export * from './production';
