@@ -6,6 +6,8 @@ export type PaperSize = (typeof PAPER_SIZES)[number];
 
 export const alignmentSchema = z.enum(['start', 'center', 'end']);
 
+export type Alignment = z.infer<typeof alignmentSchema>;
+
 /** Lengths are in points. Indents are measured from the paper's binding edge. */
 export const paragraphStyleSchema = z.object({
   startIndent: z.number(),
@@ -15,7 +17,12 @@ export const paragraphStyleSchema = z.object({
   lineSpacing: z.number().positive(),
   alignment: alignmentSchema,
   isUppercase: z.boolean(),
+  isBold: z.boolean(),
+  /** The paragraph never ends a page, as with a heading or a Shot. */
+  keepsWithNext: z.boolean(),
 });
+
+export type ParagraphStyle = z.infer<typeof paragraphStyleSchema>;
 
 export const pageLayoutSchema = z.object({
   paper: z.enum(PAPER_SIZES),
