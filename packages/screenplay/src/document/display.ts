@@ -1,0 +1,58 @@
+import { getTerm } from '../languages/terms';
+import type { ElementType, EmphasisRange, EmphasisStyle, ScriptElement } from './element';
+
+export interface StyledRun extends Record<EmphasisStyle, boolean> {
+  text: string;
+  /** The UTF-16 offset of the run in the text that was split. */
+  start: number;
+}
+
+export function isUppercaseType(type: ElementType): boolean {
+  return type === 'heading' || type === 'character' || type === 'transition';
+}
+
+/** Uppercases `text` and keeps every UTF-16 offset, so a letter such as ß stays as it is. */
+export function toDisplayUppercase(text: string): string {
+  const uppercaseText = text.toUpperCase();
+  if (uppercaseText.length === text.length) return uppercaseText;
+  return Array.from(text, character => {
+    const uppercaseCharacter = character.toUpperCase();
+    return uppercaseCharacter.length === character.length ? uppercaseCharacter : character;
+  }).join('');
+}
+
+/**
+ * Returns the text that unfocused rows and exports show. Offsets match those of `element.text`,
+ * except in an omitted heading.
+ */
+export function getDisplayText(
+  element: Pick<ScriptElement, 'type' | 'text' | 'lang' | 'isOmitted'>,
+  isUppercase = isUppercaseType(element.type),
+): string {
+  if (element.isOmitted) return getTerm(element.lang, 'omitted');
+  return isUppercase ? toDisplayUppercase(element.text) : element.text;
+}
+
+/** Splits `text`, from offset `start` to `end`, wherever its emphasis changes. */
+export function splitStyledRuns(
+  text: string,
+  emphasisRanges: readonly EmphasisRange[] = [],
+  start = 0,
+  end = text.length,
+): StyledRun[] {
+  const runs: StyledRun[] = [];
+  let runStart = start;
+  while (runStart < end) {
+    const styles = { bold: false, italic: false, underline: false };
+    let runEnd = end;
+    for (const range of emphasisRanges) {
+      if (range.end <= runStart) continue;
+      const isActive = range.start <= runStart;
+      if (isActive) styles[range.style] = true;
+      runEnd = Math.min(runEnd, isActive ? range.end : range.start);
+    }
+    runs.push({ text: text.slice(runStart, runEnd), start: runStart, ...styles });
+    runStart = runEnd;
+  }
+  return runs;
+}
