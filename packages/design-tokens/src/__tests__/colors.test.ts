@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+
+import { COLORS } from '../colors';
+
+function parseChannels(color) {
+  return color.match(/\w\w/g).map(pair => parseInt(pair, 16) / 255);
+}
+
+function computeLuminance(channels) {
+  const [red, green, blue] = channels.map(channel =>
+    channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4,
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function computeContrastRatio(textColor, backgroundColor) {
+  const background = parseChannels(backgroundColor);
+  const text = parseChannels(textColor);
+  const alpha = text[3] ?? 1;
+  const blendedText = background.map(
+    (channel, index) => text[index] * alpha + channel * (1 - alpha),
+  );
+  const luminances = [computeLuminance(blendedText), computeLuminance(background)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+const TEXT_COLORS = [
+  'primaryText',
+  'secondaryText',
+  'tertiaryText',
+  'accentText',
+  'successText',
+  'errorText',
+];
+const BACKGROUNDS = ['screenBackground', 'pageBackground', 'cardBackground', 'insetBackground'];
+
+describe.each(['light', 'dark'])('the %s colours', scheme => {
+  const colors = COLORS[scheme];
+
+  it.each(TEXT_COLORS)('give %s a contrast of 4.5 on every background', textColor => {
+    const ratios = BACKGROUNDS.map(name => computeContrastRatio(colors[textColor], colors[name]));
+
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('give a primary button label a contrast of 4.5', () => {
+    expect(computeContrastRatio(colors.onAccentText, colors.accentFill)).toBeGreaterThanOrEqual(
+      4.5,
+    );
+  });
+});
