@@ -1,3 +1,4 @@
 export * from './document';
 export * from './languages';
+export * from './pagination';
 export * from './production';

@@ -1,0 +1,95 @@
+import { createBlock, getFragmentGap, type Block, type Fragment } from './blocks';
+import { wrapText } from './wrapText';
+
+export interface BlockSplit {
+  head: Block;
+  tail: Block;
+}
+
+/** A line of a block that fits on the current page. */
+interface FittingLine {
+  fragment: Fragment;
+  fragmentIndex: number;
+  start: number;
+  end: number;
+}
+
+const MIN_LINES_PER_SIDE = 2;
+/** French puts a space before its closing quotation mark. */
+const SENTENCE_END_PATTERN = /[.?!؟।](?:["'”’]|\s?»)*(?:\s+|$)/g;
+
+function listFittingLines(block: Block, availableHeight: number): FittingLine[] {
+  const [fragments = [], secondColumn] = block.columns;
+  if (secondColumn) return [];
+  const lines: FittingLine[] = [];
+  let height = 0;
+  for (const [fragmentIndex, fragment] of fragments.entries()) {
+    height += getFragmentGap(fragment, fragmentIndex);
+    let start = fragment.startOffset;
+    for (const end of fragment.lineEnds) {
+      height += fragment.wrapped.lineHeight;
+      if (height > availableHeight) return lines;
+      lines.push({ fragment, fragmentIndex, start, end });
+      start = end;
+    }
+  }
+  return lines;
+}
+
+/** Splits `block` at `offset`, which lies within `line`, and wraps the remainder again. */
+function splitAtOffset(block: Block, line: FittingLine, offset: number): BlockSplit {
+  const [fragments = []] = block.columns;
+  const { fragment, fragmentIndex } = line;
+  const { displayText, wrapOptions } = fragment.wrapped;
+  const headLineEnds = [...fragment.lineEnds.filter(end => end < offset), offset];
+  const head = [...fragments.slice(0, fragmentIndex), { ...fragment, lineEnds: headLineEnds }];
+  const tail = fragments.slice(fragmentIndex + 1);
+  if (offset < displayText.length) {
+    const lineEnds = wrapText(displayText, wrapOptions, offset);
+    tail.unshift({ ...fragment, startOffset: offset, lineEnds });
+  }
+  return { head: createBlock([head], block.cue), tail: createBlock([tail], block.cue) };
+}
+
+/** Lists the offsets in `line` at which a page may end, last first. */
+function listSplitOffsets(block: Block, line: FittingLine): number[] {
+  const { element, displayText } = line.fragment.wrapped;
+  if (element.type !== 'action' && element.type !== 'dialogue') return [];
+  const offsets = Array.from(
+    displayText.slice(line.start, line.end).matchAll(SENTENCE_END_PATTERN),
+    match => line.start + match.index + match[0].length,
+  );
+  const nextElement = block.columns[0]?.[line.fragmentIndex + 1]?.wrapped.element;
+  if (line.end === displayText.length && nextElement?.type === 'parenthetical') {
+    offsets.push(line.end);
+  }
+  return offsets.reverse();
+}
+
+function countLines(block: Block): number {
+  return block.columns.flat().reduce((count, fragment) => count + fragment.lineEnds.length, 0);
+}
+
+/** Splits at the last sentence end or parenthetical that fits and leaves two lines on each side. */
+export function splitAtSentence(block: Block, availableHeight: number): BlockSplit | null {
+  const candidateLines = listFittingLines(block, availableHeight)
+    .filter(line => line.fragment !== block.cue)
+    .slice(MIN_LINES_PER_SIDE - 1)
+    .reverse();
+  for (const line of candidateLines) {
+    for (const offset of listSplitOffsets(block, line)) {
+      const split = splitAtOffset(block, line, offset);
+      if (countLines(split.tail) >= MIN_LINES_PER_SIDE) return split;
+    }
+  }
+  return null;
+}
+
+/** Splits after the last line that fits. `block` must be taller than `availableHeight`. */
+export function splitAtLine(block: Block, availableHeight: number): BlockSplit | null {
+  const lines = listFittingLines(block, availableHeight);
+  const lastLine = lines.at(-1);
+  const minLineCount = MIN_LINES_PER_SIDE + (block.cue ? 1 : 0);
+  if (!lastLine || lines.length < minLineCount) return null;
+  return splitAtOffset(block, lastLine, lastLine.end);
+}

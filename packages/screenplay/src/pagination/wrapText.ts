@@ -1,0 +1,100 @@
+import { measureAdvances, type TextFont } from './measureText';
+import { isProportional } from './typefaces';
+
+export interface WrapOptions {
+  font: TextFont;
+  width: number;
+  firstLineWidth: number;
+}
+
+/** Final Draft wraps at 7 pt a character, although the printed glyph is 7.2 pt wide. */
+const FINAL_DRAFT_CELL_WIDTH = 7;
+const PRINTED_CELL_WIDTH = 7.2;
+const MAX_HANGING_HYPHEN_COUNT = 2;
+
+/** Matches anything but Latin, Cyrillic and punctuation, each of which fills exactly one cell. */
+const IRREGULAR_WIDTH_PATTERN = /[^\t\n -\u02ff\u0400-\u0482\u2010-\u2027]/;
+const PROPORTIONAL_SCRIPT_PATTERN = /[\u0600-\u097f\ufb50-\ufdff\ufe70-\ufefc]/;
+/** Marks, joiners, emoji skin tones and the second half of a surrogate pair. */
+const CLUSTER_EXTENDER_PATTERN = /^(?:[\p{M}\p{Emoji_Modifier}\p{Cs}]|\u200c|\u200d)/u;
+/** The Devanagari virama and the zero-width joiner bind the character after them. */
+const CLUSTER_JOINERS = ['\u094d', '\u200d'];
+
+/** Whether any of `text` prints in the Arabic or Devanagari typeface. */
+export function usesProportionalTypeface(text: string, font: TextFont): boolean {
+  return isProportional(font.typeface) || PROPORTIONAL_SCRIPT_PATTERN.test(text);
+}
+
+/** Returns the end offset of the longest run from `start` that is narrower than `width`. */
+type FindFitEnd = (start: number, width: number) => number;
+
+const findMonospaceFitEnd: FindFitEnd = (start, width) =>
+  start + Math.ceil(width / FINAL_DRAFT_CELL_WIDTH) - 1;
+
+function createFitFinder(text: string, font: TextFont): FindFitEnd {
+  if (!isProportional(font.typeface) && !IRREGULAR_WIDTH_PATTERN.test(text)) {
+    return findMonospaceFitEnd;
+  }
+  const cellWidth = usesProportionalTypeface(text, font)
+    ? PRINTED_CELL_WIDTH
+    : FINAL_DRAFT_CELL_WIDTH;
+  const advances = measureAdvances(text, font, cellWidth);
+  return (start, width) => {
+    let remainingWidth = width;
+    for (let offset = start; offset < text.length; offset += 1) {
+      remainingWidth -= advances[offset] ?? 0;
+      if (remainingWidth <= 0) return offset;
+    }
+    return text.length;
+  };
+}
+
+function skipHangingCharacters(text: string, fitEnd: number): number {
+  let end = fitEnd;
+  while (text[end] === '-' && end < fitEnd + MAX_HANGING_HYPHEN_COUNT) end += 1;
+  while (text[end] === ' ') end += 1;
+  return text[end] === '\n' ? end + 1 : end;
+}
+
+function isInsideCluster(text: string, offset: number): boolean {
+  return (
+    CLUSTER_JOINERS.includes(text.charAt(offset - 1)) ||
+    CLUSTER_EXTENDER_PATTERN.test(text.slice(offset, offset + 2))
+  );
+}
+
+function findLineEnd(text: string, start: number, fitEnd: number): number {
+  const hangingEnd = skipHangingCharacters(text, fitEnd);
+  if (hangingEnd > fitEnd) return hangingEnd;
+  for (let offset = fitEnd; offset > start; offset -= 1) {
+    const previousCharacter = text[offset - 1];
+    if (previousCharacter === ' ' || previousCharacter === '-') return offset;
+  }
+  // A word wider than the column breaks between grapheme clusters.
+  for (let offset = fitEnd; offset > start; offset -= 1) {
+    if (!isInsideCluster(text, offset)) return offset;
+  }
+  return Math.max(fitEnd, start + 1);
+}
+
+/**
+ * Wraps `text` from `startOffset` and returns each line's end offset, which is also the start of
+ * the next. A line includes its trailing spaces and newline. Empty text has one line.
+ */
+export function wrapText(text: string, options: WrapOptions, startOffset = 0): number[] {
+  const findFitEnd = createFitFinder(text, options.font);
+  const lineEnds: number[] = [];
+  let start = startOffset;
+  let newlineOffset = text.indexOf('\n', start);
+  do {
+    const fitEnd = findFitEnd(start, start === 0 ? options.firstLineWidth : options.width);
+    if (newlineOffset !== -1 && newlineOffset <= fitEnd) {
+      start = newlineOffset + 1;
+    } else {
+      start = fitEnd >= text.length ? text.length : findLineEnd(text, start, fitEnd);
+    }
+    lineEnds.push(start);
+    if (newlineOffset !== -1 && newlineOffset < start) newlineOffset = text.indexOf('\n', start);
+  } while (start < text.length);
+  return lineEnds;
+}
