@@ -1,4 +1,6 @@
 export * from './document';
+export * from './editing';
+export * from './formats';
 export * from './languages';
 export * from './pagination';
 export * from './production';
