@@ -93,6 +93,7 @@ function insertLines(
   const { element } = locateElement(document, position.elementId);
   const elements = createElementsFromLines(document, lines, createId);
   const firstLine = lines[0] ?? '';
+  const lastLine = lines.at(-1) ?? '';
   const continuesElement =
     firstLine.trim() !== '' &&
     elements[0]?.type === 'action' &&
@@ -101,12 +102,14 @@ function insertLines(
   const start = insertInline(document, position, continuesElement ? firstLine : '');
   const remainingElements = continuesElement ? elements.slice(1) : elements;
   const result = insertElements(start.document, start.caret, remainingElements, createId);
-  if (!isInsideText(element, position.offset) || lines.at(-1) === '') return result;
+  if (!isInsideText(element, position.offset) || lastLine === '') return result;
 
   const lastInserted = locateElement(result.document, result.caret.elementId);
   const remainder = result.document.elements[lastInserted.index + 1];
   if (remainder?.type !== lastInserted.element.type) return result;
-  return mergeWithPrevious(result.document, remainder.id);
+  const trailingSpaces = lastLine.slice(lastLine.trimEnd().length);
+  const spaced = insertInline(result.document, result.caret, trailingSpaces);
+  return mergeWithPrevious(spaced.document, remainder.id);
 }
 
 function createElementsFromLines(

@@ -101,7 +101,7 @@ function updateSceneRecord(
   sceneId: string,
   fields: Partial<Pick<Scene, 'notes' | 'photoIds'>>,
 ): ScriptDocument {
-  const otherScenes = document.scenes.filter(scene => scene.headingElementId !== sceneId);
-  const record = { ...getSceneRecord(document, sceneId), ...fields };
-  return { ...document, scenes: [...otherScenes, record] };
+  const records = new Map(document.scenes.map(scene => [scene.headingElementId, scene]));
+  records.set(sceneId, { ...getSceneRecord(document, sceneId), ...fields });
+  return { ...document, scenes: [...records.values()] };
 }

@@ -1,5 +1,5 @@
 import { toLetterLabel } from '../document/letterSequence';
-import { createSceneRecord, listScenes } from '../document/scenes';
+import { collectHeadingIds, createSceneRecord, listScenes } from '../document/scenes';
 import type { Scene, ScriptDocument } from '../document/scriptDocument';
 import { deleteElement } from './deletion';
 import { isEmptyElement } from './elementText';
@@ -29,14 +29,14 @@ export function unlockSceneNumbers(document: ScriptDocument): ScriptDocument {
 }
 
 /**
- * Numbers each heading of a locked script that has no number or repeats an earlier one: A13, then
+ * Numbers each heading of a locked script that has no number or repeats an older one: A13, then
  * B13, before scene 13, and the next integer after the last scene. Records outlive their headings,
  * so no number is reused. A heading is numbered once it has text.
  */
 export function assignLockedNumbers(document: ScriptDocument): ScriptDocument {
   if (!document.script.sceneNumbersLocked) return document;
   const usedNumbers = new Set(document.scenes.flatMap(scene => scene.lockedNumber ?? []));
-  const seenNumbers = new Set<string>();
+  const ownerIds = mapNumbersToOwners(document);
   const assignedNumbers = new Map<string, string>();
   let pendingSceneIds: string[] = [];
 
@@ -51,8 +51,7 @@ export function assignLockedNumbers(document: ScriptDocument): ScriptDocument {
   }
 
   for (const { id, number, heading } of listScenes(document)) {
-    if (number !== '' && !seenNumbers.has(number)) {
-      seenNumbers.add(number);
+    if (ownerIds.get(number) === id) {
       numberPendingScenes(index => toLetterLabel(index) + number);
     } else if (number !== '' || !isEmptyElement(heading)) {
       pendingSceneIds.push(id);
@@ -75,6 +74,17 @@ export function setLockedNumbers(
     records.set(sceneId, { ...(records.get(sceneId) ?? createSceneRecord(sceneId)), lockedNumber });
   }
   return [...records.values()];
+}
+
+/** Of the headings that share a number, the one with the oldest record owns it. */
+function mapNumbersToOwners({ elements, scenes }: ScriptDocument): Map<string, string> {
+  const headingIds = collectHeadingIds(elements);
+  const ownerIds = new Map<string, string>();
+  for (const { headingElementId, lockedNumber } of scenes) {
+    if (!lockedNumber || ownerIds.has(lockedNumber) || !headingIds.has(headingElementId)) continue;
+    ownerIds.set(lockedNumber, headingElementId);
+  }
+  return ownerIds;
 }
 
 /** Records that held only a number are dropped. */
