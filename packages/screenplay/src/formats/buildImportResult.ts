@@ -1,0 +1,80 @@
+import { createScript } from '../document/createScript';
+import type { ScriptElement } from '../document/element';
+import { createSceneRecord } from '../document/scenes';
+import type { Script, TitlePage } from '../document/script';
+import type { Scene } from '../document/scriptDocument';
+import { assignLockedNumbers } from '../editing/sceneNumbers';
+import { toComparisonKey } from '../languages/comparisonKey';
+import { getDefaultLanguage } from '../languages/defaultLanguage';
+import { inferElementLanguage, inferScriptLanguage } from '../languages/inference';
+import { getTerm } from '../languages/terms';
+import { omitZeroCounts } from './codeCounts';
+import { splitFileName } from './fileNames';
+import { assertElementLimits, truncateTitle } from './importLimits';
+import type { ImportOptions, ImportResult } from './importResult';
+import type { ParsedParagraph, ParsedScript } from './parsedScript';
+
+const EMPTY_PARAGRAPH: ParsedParagraph = { type: 'heading', text: '' };
+
+function chooseTitle(titlePage: TitlePage, fileName: string): string {
+  const title = titlePage.title || splitFileName(fileName).stem.trim() || fileName;
+  return truncateTitle(title.normalize('NFC').replace(/\s+/g, ' '));
+}
+
+/** A note before the first heading goes to the first scene. */
+function buildSceneRecords(elements: ScriptElement[], parsed: ParsedScript): Scene[] {
+  const records: Scene[] = [];
+  const recordIndexes = elements.map((element, index) => {
+    if (element.type === 'heading') {
+      const lockedNumber = parsed.lockedNumbers.get(index) ?? null;
+      records.push({ ...createSceneRecord(element.id), lockedNumber });
+    }
+    return Math.max(0, records.length - 1);
+  });
+  for (const { paragraphIndex, text } of parsed.notes) {
+    const record = records[recordIndexes[Math.max(0, paragraphIndex)] ?? records.length - 1];
+    if (record) record.notes += record.notes === '' ? text : `\n\n${text}`;
+  }
+  return records;
+}
+
+function isOmittedHeading({ text, lang }: ScriptElement): boolean {
+  return toComparisonKey(text) === toComparisonKey(getTerm(lang, 'omitted'));
+}
+
+export function buildImportResult(parsed: ParsedScript, options: ImportOptions): ImportResult {
+  assertElementLimits(parsed.paragraphs);
+  const paragraphs = parsed.paragraphs.length > 0 ? parsed.paragraphs : [EMPTY_PARAGRAPH];
+  const languageSettings = inferScriptLanguage(paragraphs);
+  const defaults = createScript({
+    id: options.createId(),
+    title: chooseTitle(parsed.titlePage, options.fileName),
+    createdAt: options.importedAt,
+    ...languageSettings,
+  });
+  const script: Script = {
+    ...defaults,
+    ...parsed.revisionState,
+    titlePage: parsed.titlePage,
+    pageLayout: { ...defaults.pageLayout, ...parsed.pageLayout },
+    sceneNumbersLocked: parsed.lockedNumbers.size > 0,
+  };
+
+  const elements = paragraphs.map((paragraph, index): ScriptElement => {
+    const lang = inferElementLanguage(paragraph.text, getDefaultLanguage(script, paragraph.type));
+    const element = { id: options.createId(), lang, revisionMark: null, ...paragraph };
+    const isOmitted = parsed.lockedNumbers.has(index) && isOmittedHeading(element);
+    return isOmitted ? { ...element, text: '', isOmitted } : element;
+  });
+
+  const records = buildSceneRecords(elements, parsed);
+  const scenes = records.filter(record => record.lockedNumber !== null || record.notes !== '');
+  const document = { script, elements, scenes };
+  return {
+    document: script.sceneNumbersLocked ? assignLockedNumbers(document) : document,
+    warnings: omitZeroCounts([
+      ...parsed.warnings,
+      { code: 'notes', count: records.length === 0 ? parsed.notes.length : 0 },
+    ]),
+  };
+}

@@ -1,0 +1,39 @@
+import { parseCue } from '../../languages/cue';
+import { startsWithHeadingPrefix } from '../../languages/heading';
+import { recognizeTerm } from '../../languages/termRecognition';
+
+/** The only heading prefixes that every Fountain reader detects. */
+export const ENGLISH_HEADING_PATTERN = /^(?:INT|EXT|EST|INT\.?\/EXT|I\/E)[. ]/i;
+
+/** FADE IN is absent because it opens a script at the left margin, as action. */
+const END_ALIGNED_TERMS = ['cutTo', 'dissolveTo', 'smashCut', 'fadeOut'] as const;
+
+const MAX_CASELESS_NAME_WORDS = 4;
+const LETTER_PATTERN = /\p{L}/u;
+const SENTENCE_PUNCTUATION_PATTERN = /[.,!?؟،।…]$/;
+
+export function isHeadingLine(text: string): boolean {
+  return ENGLISH_HEADING_PATTERN.test(text) || startsWithHeadingPrefix(text);
+}
+
+export function isTransitionLine(text: string): boolean {
+  if (text !== text.toUpperCase()) return false;
+  return text.endsWith(' TO:') || recognizeTerm(text, END_ALIGNED_TERMS) !== null;
+}
+
+/** Arabic and Hindi have no capitals, so there a cue is a short line that is not a sentence. */
+export function isCueLine(text: string): boolean {
+  const { name } = parseCue(text);
+  if (name !== name.toUpperCase()) return false;
+  if (name !== name.toLowerCase()) return true;
+  return (
+    LETTER_PATTERN.test(name) &&
+    !SENTENCE_PUNCTUATION_PATTERN.test(name) &&
+    name.split(' ').length <= MAX_CASELESS_NAME_WORDS
+  );
+}
+
+/** `line` may carry emphasis around its brackets. */
+export function isParentheticalLine(line: string): boolean {
+  return /^[*_]*\(/.test(line) && /\)[*_]*$/.test(line);
+}

@@ -1,0 +1,131 @@
+import type { ElementType } from '../../document/element';
+import { assertElementCount } from '../importLimits';
+import { createParagraph, type ParsedParagraph, type ParsedScript } from '../parsedScript';
+import { parseInlineMarkup } from './inlineMarkup';
+import { isCueLine, isHeadingLine, isParentheticalLine, isTransitionLine } from './lineRules';
+import { CONNECTOR_LINE } from './readSourceLines';
+
+export interface FountainBody extends Pick<ParsedScript, 'paragraphs' | 'lockedNumbers' | 'notes'> {
+  /** The indexes of the paragraphs that follow a page break. */
+  pageStartIndexes: number[];
+  /** The indexes of the paragraphs that follow a section line. */
+  sectionStartIndexes: number[];
+}
+
+const SCENE_NUMBER_PATTERN = /#([^#\\\s]+)#$/;
+const PAGE_BREAK_PATTERN = /^={3,}$/;
+const FORCED_HEADING_PATTERN = /^\.[^.\s]/;
+/** Centred text, a section, a synopsis or a page break, each of which ends an action. */
+const STANDALONE_LINE_PATTERN = /^\s*(?:>.*<$|[#=])/;
+
+function appendParagraph(body: FountainBody, type: ElementType, markup: string): ParsedParagraph {
+  const paragraph = createParagraph(type, parseInlineMarkup(markup));
+  if (paragraph.text !== '') body.paragraphs.push(paragraph);
+  assertElementCount(body.paragraphs.length);
+  return paragraph;
+}
+
+/** A note belongs to the paragraph before it, or to the next one if a section has just begun. */
+export function appendNote(body: FountainBody, text: string): void {
+  const nextIndex = body.paragraphs.length;
+  const paragraphIndex = body.sectionStartIndexes.at(-1) === nextIndex ? nextIndex : nextIndex - 1;
+  if (text.trim() !== '') body.notes.push({ paragraphIndex, text: text.trim() });
+}
+
+function appendHeading(body: FountainBody, markup: string): void {
+  const sceneNumber = SCENE_NUMBER_PATTERN.exec(markup)?.[1];
+  const { text } = appendParagraph(body, 'heading', markup.replace(SCENE_NUMBER_PATTERN, ''));
+  if (sceneNumber && text !== '') body.lockedNumbers.set(body.paragraphs.length - 1, sceneNumber);
+}
+
+function endsWithUnescaped(markup: string, character: string): boolean {
+  return markup.endsWith(character) && markup.replace(/\\./g, ' ').endsWith(character);
+}
+
+function appendSpeech(body: FountainBody, cueMarkup: string, lines: string[]): void {
+  const isDualDialogue = endsWithUnescaped(cueMarkup, '^');
+  const cue = appendParagraph(
+    body,
+    'character',
+    isDualDialogue ? cueMarkup.slice(0, -1) : cueMarkup,
+  );
+  if (isDualDialogue) cue.isDualDialogue = true;
+
+  let dialogueLines: string[] = [];
+  for (const rawLine of lines) {
+    const line = rawLine.trim();
+    if (rawLine !== CONNECTOR_LINE && !isParentheticalLine(line)) {
+      dialogueLines.push(convertLyric(line));
+      continue;
+    }
+    appendParagraph(body, 'dialogue', dialogueLines.join('\n'));
+    appendParagraph(body, 'parenthetical', line);
+    dialogueLines = [];
+  }
+  appendParagraph(body, 'dialogue', dialogueLines.join('\n'));
+}
+
+/** Lyrics have no element type, so they become italic text. */
+function convertLyric(line: string): string {
+  return line.startsWith('~') && line.length > 1 ? `*${line.slice(1).trim()}*` : line;
+}
+
+/** Appends `line` if it is a complete element or outline line, and returns whether it was. */
+function parseSingleLine(body: FountainBody, line: string, isLastLine: boolean): boolean {
+  if (PAGE_BREAK_PATTERN.test(line)) {
+    body.pageStartIndexes.push(body.paragraphs.length);
+  } else if (line.startsWith('=')) {
+    appendNote(body, line.slice(1));
+  } else if (line.startsWith('#')) {
+    body.sectionStartIndexes.push(body.paragraphs.length);
+  } else if (line.startsWith('>') && endsWithUnescaped(line, '<')) {
+    appendParagraph(body, 'action', line.slice(1, -1).trim()).alignment = 'center';
+  } else if (line.startsWith('>')) {
+    appendParagraph(body, 'transition', line.slice(1));
+  } else if (FORCED_HEADING_PATTERN.test(line)) {
+    appendHeading(body, line.slice(1));
+  } else if (isHeadingLine(parseInlineMarkup(line).text)) {
+    appendHeading(body, line);
+  } else if (isLastLine && isTransitionLine(line)) {
+    appendParagraph(body, 'transition', line);
+  } else {
+    return false;
+  }
+  return true;
+}
+
+/** Appends the action that starts at `startIndex` and returns the index of the line after it. */
+function parseAction(body: FountainBody, lines: string[], startIndex: number): number {
+  let endIndex = startIndex + 1;
+  while (endIndex < lines.length && !STANDALONE_LINE_PATTERN.test(lines[endIndex] ?? '')) {
+    endIndex += 1;
+  }
+  const actionLines = lines
+    .slice(startIndex, endIndex)
+    .map(line => convertLyric(line.trimEnd()).replace(/^\s*!/, ''));
+  appendParagraph(body, 'action', actionLines.join('\n'));
+  return endIndex;
+}
+
+/** Appends the paragraphs of one block, which is a run of lines between empty lines. */
+export function parseBlock(body: FountainBody, lines: string[]): void {
+  let index = 0;
+  while (index < lines.length) {
+    const line = (lines[index] ?? '').trim();
+    const isLastLine = index === lines.length - 1;
+    if (line.startsWith('@')) {
+      appendSpeech(body, line.slice(1), lines.slice(index + 1));
+      return;
+    }
+    if (line.startsWith('!')) {
+      index = parseAction(body, lines, index);
+    } else if (line === '' || parseSingleLine(body, line, isLastLine)) {
+      index += 1;
+    } else if (!isLastLine && !line.startsWith('~') && isCueLine(line)) {
+      appendSpeech(body, line, lines.slice(index + 1));
+      return;
+    } else {
+      index = parseAction(body, lines, index);
+    }
+  }
+}

@@ -1,0 +1,57 @@
+import { buildImportResult } from '../buildImportResult';
+import { ImportError } from '../importError';
+import type { ImportOptions, ImportResult } from '../importResult';
+import { parseTitlePage } from './fountainTitlePage';
+import { appendNote, parseBlock, type FountainBody } from './parseBlock';
+import { readSourceLines, type SourceLines } from './readSourceLines';
+
+function parseBody({ lines, notes }: SourceLines, startLineIndex: number): FountainBody {
+  const body: FountainBody = {
+    paragraphs: [],
+    lockedNumbers: new Map(),
+    notes: [],
+    pageStartIndexes: [],
+    sectionStartIndexes: [],
+  };
+  let noteIndex = 0;
+  let blockStart = startLineIndex;
+  while (blockStart <= lines.length) {
+    const blankLineIndex = lines.indexOf('', blockStart);
+    const blockEnd = blankLineIndex === -1 ? lines.length : blankLineIndex;
+    parseBlock(body, lines.slice(blockStart, blockEnd));
+    for (let note = notes[noteIndex]; note && note.lineIndex <= blockEnd; note = notes[noteIndex]) {
+      appendNote(body, note.text);
+      noteIndex += 1;
+    }
+    blockStart = blockEnd + 1;
+  }
+  for (const index of body.pageStartIndexes) {
+    const paragraph = body.paragraphs[index];
+    if (paragraph) paragraph.startsNewPage = true;
+  }
+  return body;
+}
+
+/** Reads a Fountain file, with headings and transitions in any language. Throws `ImportError`. */
+export function parseFountain(text: string, options: ImportOptions): ImportResult {
+  if (text.includes('\0')) {
+    throw new ImportError('invalidEncoding', 'file contains NUL bytes, so it is not UTF-8 text');
+  }
+  const source = readSourceLines(text);
+  const { titlePage, endLineIndex, unknownKeyCount } = parseTitlePage(source.lines);
+  const { paragraphs, lockedNumbers, notes, sectionStartIndexes } = parseBody(source, endLineIndex);
+  return buildImportResult(
+    {
+      paragraphs,
+      lockedNumbers,
+      notes,
+      titlePage,
+      warnings: [
+        { code: 'titlePageText', count: unknownKeyCount },
+        { code: 'outline', count: sectionStartIndexes.length },
+        { code: 'commentedText', count: source.commentCount },
+      ],
+    },
+    options,
+  );
+}

@@ -1,0 +1,55 @@
+import { EMPTY_PRODUCTION_DATA } from '../production/productionData';
+import { parseFdx } from './fdx/parseFdx';
+import { splitFileName } from './fileNames';
+import { parseFountain } from './fountain/parseFountain';
+import { ImportError } from './importError';
+import { assertElementLimits, assertImportSize, truncateTitle } from './importLimits';
+import type { ImportOptions, ImportResult } from './importResult';
+import { parseLantern, type LanternBundle } from './lantern';
+
+/** Node, browsers and Expo all provide this global; the package's `lib` has no type for it. */
+declare const TextDecoder: new (
+  encoding: 'utf-8',
+  options: { fatal: boolean },
+) => { decode: (bytes: Uint8Array) => string };
+
+export const SCRIPT_FILE_EXTENSIONS = ['fdx', 'fountain', 'lantern'] as const;
+
+export interface ImportedFile extends ImportResult, LanternBundle {
+  /** The script id inside a .lantern file, under which this device may hold its photos. */
+  sourceScriptId: string | null;
+}
+
+function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ImportError('invalidEncoding', 'file encoding is not UTF-8');
+  }
+}
+
+function importLantern(text: string, options: ImportOptions): ImportedFile {
+  const { document, productionData } = parseLantern(text);
+  assertElementLimits(document.elements);
+  const { id: sourceScriptId, title } = document.script;
+  const script = { ...document.script, id: options.createId(), title: truncateTitle(title) };
+  return { document: { ...document, script }, productionData, warnings: [], sourceScriptId };
+}
+
+/** Reads a file as a new script, in the format that its extension names. Throws `ImportError`. */
+export function importScriptFile(bytes: Uint8Array, options: ImportOptions): ImportedFile {
+  const { extension } = splitFileName(options.fileName);
+  const format = SCRIPT_FILE_EXTENSIONS.find(candidate => candidate === extension);
+  if (!format) {
+    throw new ImportError(
+      'unsupportedFormat',
+      `extension "${extension}" is not one of ${SCRIPT_FILE_EXTENSIONS.join(', ')}`,
+    );
+  }
+  assertImportSize(bytes.length);
+  const text = decodeUtf8(bytes);
+  if (text.trim() === '') throw new ImportError('emptyFile', 'file is empty');
+  if (format === 'lantern') return importLantern(text, options);
+  const result = format === 'fdx' ? parseFdx(text, options) : parseFountain(text, options);
+  return { ...result, productionData: EMPTY_PRODUCTION_DATA, sourceScriptId: null };
+}

@@ -1,0 +1,48 @@
+import type { ElementType, EmphasisRange, ScriptElement } from '../document/element';
+import type { PageLayout } from '../document/pageLayout';
+import type { Script, TitlePage } from '../document/script';
+import { normalizeEmphasisRanges } from '../editing/emphasisRanges';
+import type { ImportWarning } from './importResult';
+
+export interface StyledText {
+  text: string;
+  emphasisRanges: readonly EmphasisRange[];
+}
+
+export type ParsedParagraph = Omit<ScriptElement, 'id' | 'lang' | 'revisionMark'> & {
+  revisionMark?: string;
+};
+
+export interface ParsedNote {
+  /** The index of any paragraph of the scene that the note belongs to. */
+  paragraphIndex: number;
+  text: string;
+}
+
+/** What a parser reads from a file, before ids and languages are assigned. */
+export interface ParsedScript {
+  paragraphs: ParsedParagraph[];
+  /** By the paragraph index of the heading. */
+  lockedNumbers: Map<number, string>;
+  notes: ParsedNote[];
+  titlePage: TitlePage;
+  pageLayout?: Partial<PageLayout>;
+  revisionState?: Pick<Script, 'revisions' | 'currentRevision'>;
+  warnings: ImportWarning[];
+}
+
+/** Trims the text, except for the indentation of an action, and fits the emphasis to it. */
+export function createParagraph(type: ElementType, source: StyledText): ParsedParagraph {
+  const indentedText = source.text.trimEnd();
+  const text = type === 'action' ? indentedText : indentedText.trimStart();
+  if (source.emphasisRanges.length === 0) return { type, text };
+  const shift = indentedText.length - text.length;
+  const emphasisRanges = normalizeEmphasisRanges(
+    source.emphasisRanges.map(({ style, start, end }) => ({
+      style,
+      start: Math.max(0, start - shift),
+      end: Math.min(text.length, end - shift),
+    })),
+  );
+  return emphasisRanges.length === 0 ? { type, text } : { type, text, emphasisRanges };
+}
