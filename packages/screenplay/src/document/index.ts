@@ -3,6 +3,7 @@ export * from './createScript';
 export * from './display';
 export * from './element';
 export * from './limits';
+export * from './localDate';
 export * from './pageLayout';
 export * from './scenes';
 export * from './script';

@@ -21,11 +21,7 @@ export function setSceneNotes(
 }
 
 /** Adds `text` to the scene's notes as a new paragraph. */
-export function appendSceneNotes(
-  document: ScriptDocument,
-  sceneId: string,
-  text: string,
-): ScriptDocument {
+function appendSceneNotes(document: ScriptDocument, sceneId: string, text: string): ScriptDocument {
   const paragraphs = [getSceneRecord(document, sceneId).notes.trimEnd(), text];
   return setSceneNotes(document, sceneId, paragraphs.filter(Boolean).join('\n\n'));
 }

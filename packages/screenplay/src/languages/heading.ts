@@ -10,7 +10,7 @@ const PREFIX_TERMINATOR = /^\.|\s[–—-]|[–—-]\s/;
 /** The capturing group keeps the separators, at the odd indexes of a split. */
 const FIELD_SEPARATOR = /(\s[/–—-]{1,3}\s?|[–—-]{1,3}\s|[–—]|--|[.,]\s)/;
 
-const TRAILING_REMARK = /[([][^([]*$/;
+const BRACKETED_REMARK = /[([][^()[\]]*[)\]]?/g;
 
 export interface HeadingPrefix {
   setting: SettingTerm;
@@ -54,7 +54,7 @@ export function parseHeading(text: string): ParsedHeading {
 
   for (let index = 0; index < parts.length; index += 2) {
     const field = parts[index] ?? '';
-    const term = field.replace(TRAILING_REMARK, '');
+    const term = field.replace(BRACKETED_REMARK, '');
     const setting = heading.setting ? null : recognizeTerm(term, SETTING_TERMS);
     // A location can spell a time of day, as in "INT. SUITE - NIGHT".
     const isLocation = index === 0 && recognizeTerm(parts[2] ?? '', TIME_TERMS) !== null;

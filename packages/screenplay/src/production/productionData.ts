@@ -13,7 +13,11 @@ export const BREAKDOWN_CATEGORIES = [
   'other',
 ] as const;
 
+export type BreakdownCategory = (typeof BREAKDOWN_CATEGORIES)[number];
+
 export const TAKE_STATUSES = ['good', 'nogood', 'falsestart'] as const;
+
+export type TakeStatus = (typeof TAKE_STATUSES)[number];
 
 const shootDateSchema = z.iso.date();
 
@@ -28,6 +32,8 @@ const coverageLineSchema = z.object({
   offCameraElementIds: z.array(idSchema),
 });
 
+export type CoverageLine = z.infer<typeof coverageLineSchema>;
+
 const breakdownItemSchema = z.object({
   id: idSchema,
   sceneId: idSchema,
@@ -35,6 +41,8 @@ const breakdownItemSchema = z.object({
   category: z.enum(BREAKDOWN_CATEGORIES),
   label: z.string(),
 });
+
+export type BreakdownItem = z.infer<typeof breakdownItemSchema>;
 
 const shotSchema = z.object({
   id: idSchema,
@@ -46,6 +54,8 @@ const shotSchema = z.object({
   shootDate: shootDateSchema,
   preferredTakeId: idSchema.nullable(),
 });
+
+export type Shot = z.infer<typeof shotSchema>;
 
 const takeSchema = z.object({
   id: idSchema,
@@ -63,11 +73,15 @@ const takeSchema = z.object({
   createdAt: timestampSchema,
 });
 
+export type Take = z.infer<typeof takeSchema>;
+
 const shootDaySchema = z.object({
   date: shootDateSchema,
   dayNumber: z.int().positive(),
   editorNotes: z.string(),
 });
+
+export type ShootDay = z.infer<typeof shootDaySchema>;
 
 export const productionDataSchema = z.object({
   coverageLines: z.array(coverageLineSchema),

@@ -1,1 +1,4 @@
 export * from './builders';
+export * from './productionBuilders';
+export * from './generateScript';
+export * from './importOptions';

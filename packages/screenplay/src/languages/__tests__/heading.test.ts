@@ -8,6 +8,7 @@ describe('parseHeading', () => {
     ['INT./EXT. CAR -- DAY', 'interiorExterior', 'CAR', 'day'],
     ['EXT. ST. MARY - CAR-PARK - DAWN (1973)', 'exterior', 'ST. MARY - CAR-PARK', 'dawn'],
     ['INT. HOUSE - NIGHT - FLASHBACK', 'interior', 'HOUSE', 'night'],
+    ['INT. FLAT - (PRESENT) DAY', 'interior', 'FLAT', 'day'],
     ['INT. SUITE - NIGHT', 'interior', 'SUITE', 'night'],
     ['нат. двор - ночь', 'exterior', 'двор', 'night'],
     ['ИНТ. КУХНЯ. УТРО', 'interior', 'КУХНЯ', 'morning'],

@@ -1,0 +1,30 @@
+import type { ProductionData, ShootDay } from './productionData';
+
+const MAX_IDLE_MS = 6 * 60 * 60 * 1000;
+
+/** Returns the stored day of `date`, or a new one numbered after the latest day before it. */
+export function getShootDay(data: ProductionData, date: string): ShootDay {
+  const storedDay = data.shootDays.find(day => day.date === date);
+  if (storedDay) return storedDay;
+  const earlierNumbers = data.shootDays.filter(day => day.date < date).map(day => day.dayNumber);
+  return { date, dayNumber: Math.max(0, ...earlierNumbers) + 1, editorNotes: '' };
+}
+
+export function saveShootDay(data: ProductionData, shootDay: ShootDay): ProductionData {
+  return {
+    ...data,
+    shootDays: [...data.shootDays.filter(day => day.date !== shootDay.date), shootDay],
+  };
+}
+
+/** Lists each date that has a shoot day, a shot or a take, earliest first. */
+export function listShootDates({ shootDays, shots, takes }: ProductionData): string[] {
+  const dates = new Set(shootDays.map(day => day.date));
+  for (const { shootDate } of [...shots, ...takes]) dates.add(shootDate);
+  return [...dates].sort();
+}
+
+/** The chosen day holds past midnight, and needs confirming again after six idle hours. */
+export function needsShootDayConfirmation(lastActivityAt: Date, now: Date): boolean {
+  return now.getTime() - lastActivityAt.getTime() >= MAX_IDLE_MS;
+}
