@@ -5,13 +5,13 @@ import type { Script, TitlePage } from '../document/script';
 import type { Scene } from '../document/scriptDocument';
 import { assignLockedNumbers } from '../editing/sceneNumbers';
 import { toComparisonKey } from '../languages/comparisonKey';
-import { getDefaultLanguage } from '../languages/defaultLanguage';
-import { inferElementLanguage, inferScriptLanguage } from '../languages/inference';
+import { inferScriptLanguage } from '../languages/inference';
 import { getTerm } from '../languages/terms';
 import { omitZeroCounts } from './codeCounts';
 import { splitFileName } from './fileNames';
 import { assertElementLimits, truncateTitle } from './importLimits';
 import type { ImportOptions, ImportResult } from './importResult';
+import { inferParagraphLanguage } from './paragraphLanguage';
 import type { ParsedParagraph, ParsedScript } from './parsedScript';
 
 const EMPTY_PARAGRAPH: ParsedParagraph = { type: 'heading', text: '' };
@@ -61,7 +61,7 @@ export function buildImportResult(parsed: ParsedScript, options: ImportOptions):
   };
 
   const elements = paragraphs.map((paragraph, index): ScriptElement => {
-    const lang = inferElementLanguage(paragraph.text, getDefaultLanguage(script, paragraph.type));
+    const lang = inferParagraphLanguage(paragraph, script);
     const element = { id: options.createId(), lang, revisionMark: null, ...paragraph };
     const isOmitted = parsed.lockedNumbers.has(index) && isOmittedHeading(element);
     return isOmitted ? { ...element, text: '', isOmitted } : element;

@@ -1,7 +1,6 @@
 import type { ScriptDocument } from '../document/scriptDocument';
-import { getDefaultLanguage } from '../languages/defaultLanguage';
-import { inferElementLanguage } from '../languages/inference';
 import type { CodeCount } from './codeCounts';
+import { inferParagraphLanguage } from './paragraphLanguage';
 
 /** Names content of the script that the exported file does not hold. */
 export type ExportLossCode =
@@ -31,8 +30,7 @@ export function countLanternOnlyContent({
   scenes,
 }: ScriptDocument): ExportLoss[] {
   const relabelledElements = elements.filter(
-    ({ text, type, lang }) =>
-      text !== '' && lang !== inferElementLanguage(text, getDefaultLanguage(script, type)),
+    element => element.text !== '' && element.lang !== inferParagraphLanguage(element, script),
   );
   return [
     { code: 'sceneNotes', count: scenes.filter(scene => scene.notes.trim() !== '').length },

@@ -48,6 +48,8 @@ export function importScriptFile(bytes: Uint8Array, options: ImportOptions): Imp
   }
   assertImportSize(bytes.length);
   const text = decodeUtf8(bytes);
+  if (text.includes('\0'))
+    throw new ImportError('invalidEncoding', 'file has NUL bytes, so its encoding is not UTF-8');
   if (text.trim() === '') throw new ImportError('emptyFile', 'file is empty');
   if (format === 'lantern') return importLantern(text, options);
   const result = format === 'fdx' ? parseFdx(text, options) : parseFountain(text, options);

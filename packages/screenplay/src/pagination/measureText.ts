@@ -27,7 +27,8 @@ const ADVANCE_TABLES: Record<
 const SAFETY_FACTOR = 1.03;
 const UNITS_PER_EM = 1000;
 const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
-const FIRST_WIDE_CODE_UNIT = 0x2e80;
+/** East Asian characters. An emoji is as wide because it has two UTF-16 units. */
+const DOUBLE_WIDTH_PATTERN = /[\u2e80-\ud7ff\uff00-\uff60]/;
 const SINGLE_CELL = [1];
 const DOUBLE_CELL = [2];
 
@@ -61,8 +62,7 @@ function listGlyphs(text: string, font: TextFont, cellWidth: number): Glyph[] {
     if (glyph) {
       glyphs.push(glyph);
     } else if (!ZERO_WIDTH_PATTERN.test(character)) {
-      const isWide = text.charCodeAt(offset) >= FIRST_WIDE_CODE_UNIT;
-      const formAdvances = isWide ? DOUBLE_CELL : SINGLE_CELL;
+      const formAdvances = DOUBLE_WIDTH_PATTERN.test(character) ? DOUBLE_CELL : SINGLE_CELL;
       glyphs.push({ offset, formAdvances, pointsPerUnit: cellWidth });
     }
   }

@@ -15,8 +15,8 @@ interface FittingLine {
 }
 
 const MIN_LINES_PER_SIDE = 2;
-/** French puts a space before its closing quotation mark. */
-const SENTENCE_END_PATTERN = /[.?!؟।](?:["'”’]|\s?»)*(?:\s+|$)/g;
+/** A title such as "Dr." ends no sentence. French puts a space before its closing quotation mark. */
+const SENTENCE_END_PATTERN = /(?<!\b(?:Dra?|Mrs?|Ms|Sra?|St))[.?!؟।](?:["'”’]|\s?»)*(?:\s+|$)/gi;
 
 function listFittingLines(block: Block, availableHeight: number): FittingLine[] {
   const [fragments = [], secondColumn] = block.columns;
@@ -51,7 +51,7 @@ function splitAtOffset(block: Block, line: FittingLine, offset: number): BlockSp
   return { head: createBlock([head], block.cue), tail: createBlock([tail], block.cue) };
 }
 
-/** Lists the offsets in `line` at which a page may end, last first. */
+/** Lists where in `line` a page may end, last first. A short element stays whole. */
 function listSplitOffsets(block: Block, line: FittingLine): number[] {
   const { element, displayText } = line.fragment.wrapped;
   if (element.type !== 'action' && element.type !== 'dialogue') return [];
@@ -63,7 +63,8 @@ function listSplitOffsets(block: Block, line: FittingLine): number[] {
   if (line.end === displayText.length && nextElement?.type === 'parenthetical') {
     offsets.push(line.end);
   }
-  return offsets.reverse();
+  const isDivisible = line.fragment.lineEnds.length >= 2 * MIN_LINES_PER_SIDE;
+  return offsets.filter(offset => isDivisible || offset === displayText.length).reverse();
 }
 
 function countLines(block: Block): number {

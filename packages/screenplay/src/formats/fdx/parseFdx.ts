@@ -98,6 +98,8 @@ export function parseFdx(xml: string, options: ImportOptions): ImportResult {
 
   const paper = readPaperSize(root);
   const pageLayout: Partial<PageLayout> = {
+    // Final Draft sets a file that has styles but names no paper on Letter.
+    ...(settingsByType.size > 0 && { paper: 'letter' }),
     ...(paper && { paper }),
     ...readMargins(root),
     showsSceneNumbers: body.sceneNumbers.size > 0,

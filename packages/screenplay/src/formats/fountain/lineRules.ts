@@ -4,6 +4,7 @@ import { recognizeTerm } from '../../languages/termRecognition';
 
 /** The only heading prefixes that every Fountain reader detects. */
 export const ENGLISH_HEADING_PATTERN = /^(?:INT|EXT|EST|INT\.?\/EXT|I\/E)[. ]/i;
+const ENGLISH_ABBREVIATION_PATTERN = /^(?:INT|EXT|EST|I\/E)[./ ]/i;
 
 /** FADE IN is absent because it opens a script at the left margin, as action. */
 const END_ALIGNED_TERMS = ['cutTo', 'dissolveTo', 'smashCut', 'fadeOut'] as const;
@@ -12,8 +13,10 @@ const MAX_CASELESS_NAME_WORDS = 4;
 const LETTER_PATTERN = /\p{L}/u;
 const SENTENCE_PUNCTUATION_PATTERN = /[.,!?؟،।…]$/;
 
+/** English abbreviations follow Fountain's list, so that scenes number as in other readers. */
 export function isHeadingLine(text: string): boolean {
-  return ENGLISH_HEADING_PATTERN.test(text) || startsWithHeadingPrefix(text);
+  if (ENGLISH_ABBREVIATION_PATTERN.test(text)) return ENGLISH_HEADING_PATTERN.test(text);
+  return startsWithHeadingPrefix(text);
 }
 
 export function isTransitionLine(text: string): boolean {

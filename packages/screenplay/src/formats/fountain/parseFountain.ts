@@ -1,5 +1,4 @@
 import { buildImportResult } from '../buildImportResult';
-import { ImportError } from '../importError';
 import type { ImportOptions, ImportResult } from '../importResult';
 import { parseTitlePage } from './fountainTitlePage';
 import { appendNote, parseBlock, type FountainBody } from './parseBlock';
@@ -34,9 +33,6 @@ function parseBody({ lines, notes }: SourceLines, startLineIndex: number): Fount
 
 /** Reads a Fountain file, with headings and transitions in any language. Throws `ImportError`. */
 export function parseFountain(text: string, options: ImportOptions): ImportResult {
-  if (text.includes('\0')) {
-    throw new ImportError('invalidEncoding', 'file contains NUL bytes, so it is not UTF-8 text');
-  }
   const source = readSourceLines(text);
   const { titlePage, endLineIndex, unknownKeyCount } = parseTitlePage(source.lines);
   const { paragraphs, lockedNumbers, notes, sectionStartIndexes } = parseBody(source, endLineIndex);
