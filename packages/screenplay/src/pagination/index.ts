@@ -4,4 +4,5 @@ export { paginateScript, type Page, type PageBreak, type Pagination } from './pa
 export { resolveParagraphStyle } from './paragraphStyles';
 export type { PageLine } from './positionLines';
 export { formatEighths, type SceneExtent } from './sceneExtents';
+export { findDualDialogue } from './speeches';
 export { TYPEFACE_RANGES, type ProportionalTypeface } from './typefaces';
