@@ -1,0 +1,76 @@
+import { toAsciiDigits } from '@fanoos/screenplay';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement, type SyntheticEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApi } from '../../hooks/useApi';
+import { useToken } from '../../hooks/useToken';
+import { Button } from '../ui/Button';
+import { ErrorMessage } from '../ui/ErrorMessage';
+import { MessagePage } from '../ui/MessagePage';
+
+const CODE_LENGTH = 6;
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { setToken } = useToken();
+  const [code, setCode] = useState('');
+  const verification = useMutation({
+    mutationFn: () => api.verifyCode({ email, code }),
+    onSuccess: session => setToken(session.token),
+  });
+  const resend = useMutation({ mutationFn: () => api.requestCode({ email }) });
+
+  function handleSubmit(event: SyntheticEvent): void {
+    event.preventDefault();
+    resend.reset();
+    verification.mutate();
+  }
+
+  function handleResend(): void {
+    setCode('');
+    verification.reset();
+    resend.mutate();
+  }
+
+  return (
+    <MessagePage title={t('code.title')} message={t('code.message', { email })}>
+      <form className="sign-in-form" onSubmit={handleSubmit}>
+        <label>
+          {t('code.label')}
+          <input
+            className="code-input"
+            dir="ltr"
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            autoFocus
+            aria-invalid={verification.isError}
+            value={code}
+            onChange={event =>
+              setCode(toAsciiDigits(event.target.value).replace(/\D/g, '').slice(0, CODE_LENGTH))
+            }
+          />
+        </label>
+        <ErrorMessage error={verification.error ?? resend.error} />
+        {resend.isSuccess && <p role="status">{t('code.resent')}</p>}
+        <Button type="submit" disabled={code.length < CODE_LENGTH || verification.isPending}>
+          {t('code.submit')}
+        </Button>
+        <div className="sign-in-links">
+          <Button variant="text" disabled={resend.isPending} onClick={handleResend}>
+            {t('code.resend')}
+          </Button>
+          <Button variant="text" onClick={onChangeEmail}>
+            {t('code.changeEmail')}
+          </Button>
+        </div>
+      </form>
+    </MessagePage>
+  );
+}

@@ -1,0 +1,17 @@
+import { useState, type ReactElement } from 'react';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import './SignInPage.css';
+
+export function SignInPage(): ReactElement {
+  const [email, setEmail] = useState('');
+  const [isCodeRequested, setIsCodeRequested] = useState(false);
+
+  if (isCodeRequested) {
+    return <CodeStep email={email} onChangeEmail={() => setIsCodeRequested(false)} />;
+  }
+  return (
+    <EmailStep email={email} onChange={setEmail} onCodeRequested={() => setIsCodeRequested(true)} />
+  );
+}

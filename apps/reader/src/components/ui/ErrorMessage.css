@@ -1,0 +1,6 @@
+.error-message {
+  display: flex;
+  gap: var(--space-xs);
+  color: var(--errorText);
+  font: var(--font-caption);
+}
