@@ -5,13 +5,12 @@ import type { Script, TitlePage } from '../document/script';
 import type { Scene } from '../document/scriptDocument';
 import { assignLockedNumbers } from '../editing/sceneNumbers';
 import { toComparisonKey } from '../languages/comparisonKey';
-import { inferScriptLanguage } from '../languages/inference';
 import { getTerm } from '../languages/terms';
 import { omitZeroCounts } from './codeCounts';
 import { splitFileName } from './fileNames';
 import { assertElementLimits, truncateTitle } from './importLimits';
 import type { ImportOptions, ImportResult } from './importResult';
-import { inferParagraphLanguage } from './paragraphLanguage';
+import { inferLanguageSettings, inferParagraphLanguage } from './paragraphLanguage';
 import type { ParsedParagraph, ParsedScript } from './parsedScript';
 
 const EMPTY_PARAGRAPH: ParsedParagraph = { type: 'heading', text: '' };
@@ -45,7 +44,7 @@ function isOmittedHeading({ text, lang }: ScriptElement): boolean {
 export function buildImportResult(parsed: ParsedScript, options: ImportOptions): ImportResult {
   assertElementLimits(parsed.paragraphs);
   const paragraphs = parsed.paragraphs.length > 0 ? parsed.paragraphs : [EMPTY_PARAGRAPH];
-  const languageSettings = inferScriptLanguage(paragraphs);
+  const languageSettings = inferLanguageSettings(paragraphs);
   const defaults = createScript({
     id: options.createId(),
     title: chooseTitle(parsed.titlePage, options.fileName),

@@ -25,15 +25,18 @@ export function assertElementCount(elementCount: number): void {
   });
 }
 
+export function createElementLengthError(elementIndex: number): ImportError {
+  return new ImportError(
+    'elementTooLong',
+    `element ${elementIndex + 1} exceeds ${MAX_ELEMENT_LENGTH} characters`,
+    { limit: MAX_ELEMENT_LENGTH },
+  );
+}
+
 export function assertElementLimits(elements: readonly { text: string }[]): void {
   assertElementCount(elements.length);
   const index = elements.findIndex(({ text }) => exceedsLength(text, MAX_ELEMENT_LENGTH));
-  if (index === -1) return;
-  throw new ImportError(
-    'elementTooLong',
-    `element ${index + 1} exceeds ${MAX_ELEMENT_LENGTH} characters`,
-    { limit: MAX_ELEMENT_LENGTH },
-  );
+  if (index !== -1) throw createElementLengthError(index);
 }
 
 export function truncateTitle(title: string): string {

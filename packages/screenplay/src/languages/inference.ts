@@ -14,6 +14,13 @@ const NON_LATIN_WORD_PATTERNS: [Language, RegExp][] = [
   ['hi', /[\u0900-\u097F]+/g],
 ];
 
+/** For each non-Latin alphabet, the letters of all the others. */
+const OTHER_ALPHABET_PATTERNS: [Language, RegExp][] = [
+  ['ar', /[A-Za-zÀ-ž\u0400-\u04FF\u0904-\u097F]/],
+  ['ru', /[A-Za-zÀ-ž\u0620-\u06FF\u0904-\u097F]/],
+  ['hi', /[A-Za-zÀ-ž\u0400-\u04FF\u0620-\u06FF]/],
+];
+
 const LATIN_WORD_PATTERN = /[A-Za-zÀ-ÖØ-öø-ž]+/g;
 
 /** Frequent words, times of day included, that belong to one Latin-script language only. */
@@ -45,6 +52,10 @@ export function inferElementLanguage(text: string, defaultLanguage: Language): L
   const latinLanguage = LATIN_LANGUAGES.includes(defaultLanguage) ? defaultLanguage : 'en';
   if (!NON_LATIN_CHARACTER.test(text)) {
     return LATIN_LETTER.test(text) ? latinLanguage : defaultLanguage;
+  }
+  // Most text is in one alphabet and needs no word count.
+  for (const [language, pattern] of OTHER_ALPHABET_PATTERNS) {
+    if (!pattern.test(text)) return language;
   }
   const wordCounts = new Map<Language, number>();
   for (const [language, pattern] of NON_LATIN_WORD_PATTERNS) {

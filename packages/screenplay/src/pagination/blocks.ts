@@ -1,10 +1,10 @@
 import type { ScriptDocument } from '../document/scriptDocument';
+import type { Column } from './pageGeometry';
 import { findDualDialogue, findSpeechEnd } from './speeches';
 import {
   FIRST_DUAL_COLUMN,
   SECOND_DUAL_COLUMN,
   wrapElement,
-  type Column,
   type WrappedElement,
 } from './wrapElement';
 

@@ -1,7 +1,8 @@
-import type { PaperSize } from '../document/pageLayout';
+import type { PaperSize, ParagraphStyle } from '../document/pageLayout';
 import type { Script } from '../document/script';
 import { getDefaultLanguage } from '../languages/defaultLanguage';
 import { getDirection, type Direction } from '../languages/language';
+import { getNamedStyle, STYLE_NAMES } from './paragraphStyles';
 
 /** In points. */
 export const PAPER_DIMENSIONS: Record<PaperSize, { width: number; height: number }> = {
@@ -17,6 +18,8 @@ export const TALL_LINE_HEIGHT = 18;
 const MIN_VERTICAL_MARGIN = 36;
 const MAX_VERTICAL_MARGIN = 216;
 
+export type Column = Pick<ParagraphStyle, 'startIndent' | 'endIndent'>;
+
 export interface PageGeometry {
   width: number;
   height: number;
@@ -24,6 +27,7 @@ export interface PageGeometry {
   bodyHeight: number;
   /** Right-to-left mirrors the page: the binding margin is on the right. */
   direction: Direction;
+  dialogueColumn: Column;
 }
 
 export function clampNumber(value: number, min: number, max: number): number {
@@ -37,5 +41,6 @@ export function getPageGeometry(script: Script): PageGeometry {
   const bodyBottom =
     height - clampNumber(pageLayout.bottomMargin, MIN_VERTICAL_MARGIN, MAX_VERTICAL_MARGIN);
   const direction = getDirection(getDefaultLanguage(script, 'action'));
-  return { width, height, bodyTop, bodyHeight: bodyBottom - bodyTop, direction };
+  const dialogueColumn = getNamedStyle(pageLayout.paragraphStyles, STYLE_NAMES.dialogue);
+  return { width, height, bodyTop, bodyHeight: bodyBottom - bodyTop, direction, dialogueColumn };
 }

@@ -8,7 +8,6 @@ import { getTerm } from '../languages/terms';
 import { getFragmentGap, type Fragment } from './blocks';
 import type { PositionedBlock } from './breakPages';
 import type { PageGeometry } from './pageGeometry';
-import { getNamedStyle, STYLE_NAMES } from './paragraphStyles';
 
 export type TextAlign = 'left' | 'center' | 'right';
 
@@ -56,8 +55,7 @@ function createLine(
   const width = style.endIndent - indent;
   if (direction !== geometry.direction && isSpeechType(element.type)) {
     // A speech that runs against the page is mirrored within the dialogue column.
-    const column =
-      wrapped.dualColumn ?? getNamedStyle(wrapped.paragraphStyles, STYLE_NAMES.dialogue);
+    const column = wrapped.dualColumn ?? geometry.dialogueColumn;
     indent = column.startIndent + column.endIndent - style.endIndent;
   }
   // A transition belongs to the page's outer margin, whatever its own direction.

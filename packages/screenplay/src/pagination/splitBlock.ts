@@ -40,12 +40,12 @@ function listFittingLines(block: Block, availableHeight: number): FittingLine[] 
 function splitAtOffset(block: Block, line: FittingLine, offset: number): BlockSplit {
   const [fragments = []] = block.columns;
   const { fragment, fragmentIndex } = line;
-  const { displayText, wrapOptions } = fragment.wrapped;
+  const { displayText } = fragment.wrapped;
   const headLineEnds = [...fragment.lineEnds.filter(end => end < offset), offset];
   const head = [...fragments.slice(0, fragmentIndex), { ...fragment, lineEnds: headLineEnds }];
   const tail = fragments.slice(fragmentIndex + 1);
   if (offset < displayText.length) {
-    const lineEnds = wrapText(displayText, wrapOptions, offset);
+    const lineEnds = wrapText(displayText, fragment.wrapped, offset);
     tail.unshift({ ...fragment, startOffset: offset, lineEnds });
   }
   return { head: createBlock([head], block.cue), tail: createBlock([tail], block.cue) };
@@ -67,8 +67,9 @@ function listSplitOffsets(block: Block, line: FittingLine): number[] {
   return offsets.filter(offset => isDivisible || offset === displayText.length).reverse();
 }
 
-function countLines(block: Block): number {
-  return block.columns.flat().reduce((count, fragment) => count + fragment.lineEnds.length, 0);
+function hasEnoughLines({ columns: [fragments = []] }: Block): boolean {
+  const firstLines = fragments.slice(0, MIN_LINES_PER_SIDE).flatMap(({ lineEnds }) => lineEnds);
+  return firstLines.length >= MIN_LINES_PER_SIDE;
 }
 
 /** Splits at the last sentence end or parenthetical that fits and leaves two lines on each side. */
@@ -80,7 +81,7 @@ export function splitAtSentence(block: Block, availableHeight: number): BlockSpl
   for (const line of candidateLines) {
     for (const offset of listSplitOffsets(block, line)) {
       const split = splitAtOffset(block, line, offset);
-      if (countLines(split.tail) >= MIN_LINES_PER_SIDE) return split;
+      if (hasEnoughLines(split.tail)) return split;
     }
   }
   return null;

@@ -1,12 +1,10 @@
 import { getDisplayText } from '../document/display';
 import type { ElementType, ScriptElement } from '../document/element';
 import type { PageLayout, ParagraphStyle } from '../document/pageLayout';
-import { clampNumber, LINE_HEIGHT, TALL_LINE_HEIGHT } from './pageGeometry';
-import { resolveParagraphStyle } from './paragraphStyles';
+import { clampNumber, LINE_HEIGHT, TALL_LINE_HEIGHT, type Column } from './pageGeometry';
+import { getNamedStyle, resolveParagraphStyle, STYLE_NAMES } from './paragraphStyles';
 import { getPrimaryTypeface } from './typefaces';
 import { usesProportionalTypeface, wrapText, type WrapOptions } from './wrapText';
-
-export type Column = Pick<ParagraphStyle, 'startIndent' | 'endIndent'>;
 
 export const FIRST_DUAL_COLUMN: Column = { startIndent: 108, endIndent: 315 };
 export const SECOND_DUAL_COLUMN: Column = { startIndent: 333, endIndent: 540 };
@@ -19,18 +17,32 @@ const MIN_COLUMN_WIDTH = 36;
 const MAX_SPACE_BEFORE = 144;
 const MAX_LINE_SPACING = 3;
 
-export interface WrappedElement {
+export interface WrappedElement extends WrapOptions {
   element: ScriptElement;
-  paragraphStyles: PageLayout['paragraphStyles'];
   dualColumn: Column | null;
   displayText: string;
   style: ParagraphStyle;
-  wrapOptions: WrapOptions;
   lineHeight: number;
   lineEnds: number[];
 }
 
-const wrappedElementCache = new WeakMap<ScriptElement, WrappedElement>();
+/** The results of wrapping under one set of paragraph styles. */
+interface WrapCache {
+  elements: WeakMap<ScriptElement, WrappedElement>;
+  /** The style of the elements that have no layout of their own. */
+  typeStyles: Partial<Record<ElementType, ParagraphStyle>>;
+}
+
+const wrapCaches = new WeakMap<PageLayout['paragraphStyles'], WrapCache>();
+
+function getWrapCache(paragraphStyles: PageLayout['paragraphStyles']): WrapCache {
+  let cache = wrapCaches.get(paragraphStyles);
+  if (!cache) {
+    cache = { elements: new WeakMap(), typeStyles: {} };
+    wrapCaches.set(paragraphStyles, cache);
+  }
+  return cache;
+}
 
 function confineToPaper(style: ParagraphStyle): ParagraphStyle {
   const startIndent = clampNumber(style.startIndent, MIN_INDENT, MAX_INDENT - MIN_COLUMN_WIDTH);
@@ -57,37 +69,49 @@ function fitToDualColumn(style: ParagraphStyle, type: ElementType, column: Colum
   };
 }
 
+function getConfinedStyle(
+  element: ScriptElement,
+  paragraphStyles: PageLayout['paragraphStyles'],
+  cache: WrapCache,
+): ParagraphStyle {
+  if (element.styleName ?? element.styleOverrides ?? element.alignment) {
+    return confineToPaper(resolveParagraphStyle(paragraphStyles, element));
+  }
+  return (cache.typeStyles[element.type] ??= confineToPaper(
+    getNamedStyle(paragraphStyles, STYLE_NAMES[element.type]),
+  ));
+}
+
 /** Wraps an element, or returns the earlier result if the arguments are the same objects. */
 export function wrapElement(
   element: ScriptElement,
   paragraphStyles: PageLayout['paragraphStyles'],
   dualColumn: Column | null,
 ): WrappedElement {
-  const cached = wrappedElementCache.get(element);
-  if (cached?.paragraphStyles === paragraphStyles && cached.dualColumn === dualColumn) {
-    return cached;
-  }
-  const ownStyle = confineToPaper(resolveParagraphStyle(paragraphStyles, element));
+  const cache = getWrapCache(paragraphStyles);
+  const cached = cache.elements.get(element);
+  if (cached?.dualColumn === dualColumn) return cached;
+
+  const ownStyle = getConfinedStyle(element, paragraphStyles, cache);
   const style = dualColumn ? fitToDualColumn(ownStyle, element.type, dualColumn) : ownStyle;
   const displayText = getDisplayText(element, style.isUppercase);
   const hasBold = style.isBold || element.emphasisRanges?.some(range => range.style === 'bold');
   const width = style.endIndent - style.startIndent;
-  const wrapOptions: WrapOptions = {
-    font: { typeface: getPrimaryTypeface(element.lang), weight: hasBold ? 'bold' : 'regular' },
-    width,
-    firstLineWidth: width - style.firstLineIndent,
-  };
-  const isTall = usesProportionalTypeface(displayText, wrapOptions.font);
+  const typeface = getPrimaryTypeface(element.lang);
+  const isTall = usesProportionalTypeface(displayText, typeface);
   const wrapped: WrappedElement = {
     element,
-    paragraphStyles,
     dualColumn,
     displayText,
     style,
-    wrapOptions,
+    typeface,
+    weight: hasBold ? 'bold' : 'regular',
+    width,
+    firstLineWidth: width - style.firstLineIndent,
     lineHeight: (isTall ? TALL_LINE_HEIGHT : LINE_HEIGHT) * style.lineSpacing,
-    lineEnds: wrapText(displayText, wrapOptions),
+    lineEnds: [],
   };
-  wrappedElementCache.set(element, wrapped);
+  wrapped.lineEnds = wrapText(displayText, wrapped);
+  cache.elements.set(element, wrapped);
   return wrapped;
 }

@@ -1,8 +1,12 @@
-import { measureAdvances, type TextFont } from './measureText';
-import { isProportional } from './typefaces';
+import {
+  createFontMetrics,
+  findMeasuredFitEnd,
+  type FontMetrics,
+  type TextFont,
+} from './measureText';
+import { isProportional, type Typeface } from './typefaces';
 
-export interface WrapOptions {
-  font: TextFont;
+export interface WrapOptions extends TextFont {
   width: number;
   firstLineWidth: number;
 }
@@ -20,33 +24,28 @@ const CLUSTER_EXTENDER_PATTERN = /^(?:[\p{M}\p{Emoji_Modifier}\p{Cs}]|\u200c|\u2
 /** The Devanagari virama and the zero-width joiner bind the character after them. */
 const CLUSTER_JOINERS = ['\u094d', '\u200d'];
 
+const MONOSPACE_METRICS = createFontMetrics(
+  { typeface: 'latin', weight: 'regular' },
+  FINAL_DRAFT_CELL_WIDTH,
+);
+const printedMetrics: Record<TextFont['weight'], Partial<Record<Typeface, FontMetrics>>> = {
+  regular: {},
+  bold: {},
+};
+
 /** Whether any of `text` prints in the Arabic or Devanagari typeface. */
-export function usesProportionalTypeface(text: string, font: TextFont): boolean {
-  return isProportional(font.typeface) || PROPORTIONAL_SCRIPT_PATTERN.test(text);
+export function usesProportionalTypeface(text: string, primaryTypeface: Typeface): boolean {
+  return isProportional(primaryTypeface) || PROPORTIONAL_SCRIPT_PATTERN.test(text);
 }
 
-/** Returns the end offset of the longest run from `start` that is narrower than `width`. */
-type FindFitEnd = (start: number, width: number) => number;
-
-const findMonospaceFitEnd: FindFitEnd = (start, width) =>
-  start + Math.ceil(width / FINAL_DRAFT_CELL_WIDTH) - 1;
-
-function createFitFinder(text: string, font: TextFont): FindFitEnd {
-  if (!isProportional(font.typeface) && !IRREGULAR_WIDTH_PATTERN.test(text)) {
-    return findMonospaceFitEnd;
-  }
-  const cellWidth = usesProportionalTypeface(text, font)
-    ? PRINTED_CELL_WIDTH
-    : FINAL_DRAFT_CELL_WIDTH;
-  const advances = measureAdvances(text, font, cellWidth);
-  return (start, width) => {
-    let remainingWidth = width;
-    for (let offset = start; offset < text.length; offset += 1) {
-      remainingWidth -= advances[offset] ?? 0;
-      if (remainingWidth <= 0) return offset;
-    }
-    return text.length;
-  };
+/** Returns null when every character of `text` fills one cell, so that counting is enough. */
+function getFontMetrics(text: string, font: TextFont): FontMetrics | null {
+  if (!isProportional(font.typeface) && !IRREGULAR_WIDTH_PATTERN.test(text)) return null;
+  if (!usesProportionalTypeface(text, font.typeface)) return MONOSPACE_METRICS;
+  return (printedMetrics[font.weight][font.typeface] ??= createFontMetrics(
+    font,
+    PRINTED_CELL_WIDTH,
+  ));
 }
 
 function skipHangingCharacters(text: string, fitEnd: number): number {
@@ -82,12 +81,15 @@ function findLineEnd(text: string, start: number, fitEnd: number): number {
  * the next. A line includes its trailing spaces and newline. Empty text has one line.
  */
 export function wrapText(text: string, options: WrapOptions, startOffset = 0): number[] {
-  const findFitEnd = createFitFinder(text, options.font);
+  const metrics = getFontMetrics(text, options);
   const lineEnds: number[] = [];
   let start = startOffset;
   let newlineOffset = text.indexOf('\n', start);
   do {
-    const fitEnd = findFitEnd(start, start === 0 ? options.firstLineWidth : options.width);
+    const width = start === 0 ? options.firstLineWidth : options.width;
+    const fitEnd = metrics
+      ? findMeasuredFitEnd(text, start, width, metrics)
+      : start + Math.ceil(width / FINAL_DRAFT_CELL_WIDTH) - 1;
     if (newlineOffset !== -1 && newlineOffset <= fitEnd) {
       start = newlineOffset + 1;
     } else {
@@ -96,5 +98,6 @@ export function wrapText(text: string, options: WrapOptions, startOffset = 0): n
     lineEnds.push(start);
     if (newlineOffset !== -1 && newlineOffset < start) newlineOffset = text.indexOf('\n', start);
   } while (start < text.length);
-  return lineEnds;
+  // The result is cached for each element, and a copy has no spare capacity.
+  return lineEnds.slice();
 }

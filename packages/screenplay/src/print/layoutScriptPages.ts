@@ -58,7 +58,8 @@ function formatRevisionHeader({ script, language }: PageContext): string | null 
   if (!revision) return null;
   const name = getPrintedRevisionName(revision, language);
   const [nameEnd] = wrapText(name, {
-    font: { typeface: getPrimaryTypeface(language), weight: 'regular' },
+    typeface: getPrimaryTypeface(language),
+    weight: 'regular',
     width: REVISION_NAME_WIDTH,
     firstLineWidth: REVISION_NAME_WIDTH,
   });

@@ -26,21 +26,19 @@ function wrapField(fieldText: string, style: FieldStyle, script: Script): Stacke
   const geometry = getPageGeometry(script);
   const width = geometry.width - 2 * MARGIN;
   const { bold = false } = style;
+  const weight = bold ? 'bold' : 'regular';
   const lines: StackedLine[] = [];
   for (const text of fieldText.trim().split('\n')) {
     // Text with no letters, such as a phone number, reads left to right in every language.
     const language = inferElementLanguage(text, 'en');
-    const font = {
-      typeface: getPrimaryTypeface(language),
-      weight: bold ? 'bold' : 'regular',
-    } as const;
+    const typeface = getPrimaryTypeface(language);
     let start = 0;
-    for (const end of wrapText(text, { font, width, firstLineWidth: width })) {
+    for (const end of wrapText(text, { typeface, weight, width, firstLineWidth: width })) {
       lines.push({
         runs: [createRun(text.slice(start, end).trim(), { bold })],
         language,
         spaceBefore: lines.length === 0 ? style.spaceBefore : 0,
-        height: usesProportionalTypeface(text, font) ? TALL_LINE_HEIGHT : LINE_HEIGHT,
+        height: usesProportionalTypeface(text, typeface) ? TALL_LINE_HEIGHT : LINE_HEIGHT,
         left: MARGIN,
         width,
         textAlign: toTextAlign(style.alignment, geometry.direction),

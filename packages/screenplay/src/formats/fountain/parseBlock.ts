@@ -1,6 +1,12 @@
 import type { ElementType } from '../../document/element';
-import { assertElementCount } from '../importLimits';
-import { createParagraph, type ParsedParagraph, type ParsedScript } from '../parsedScript';
+import { MAX_ELEMENT_LENGTH } from '../../document/limits';
+import { assertElementCount, createElementLengthError } from '../importLimits';
+import {
+  createParagraph,
+  type ParsedParagraph,
+  type ParsedScript,
+  type StyledText,
+} from '../parsedScript';
 import { parseInlineMarkup } from './inlineMarkup';
 import { isCueLine, isHeadingLine, isParentheticalLine, isTransitionLine } from './lineRules';
 import { CONNECTOR_LINE } from './readSourceLines';
@@ -18,8 +24,16 @@ const FORCED_HEADING_PATTERN = /^\.[^.\s]/;
 /** Centred text, a section, a synopsis or a page break, each of which ends an action. */
 const STANDALONE_LINE_PATTERN = /^\s*(?:>.*<$|[#=])/;
 
+/** Escapes and delimiters make markup longer than its text, but never ten times as long. */
+const MAX_MARKUP_LENGTH = 10 * MAX_ELEMENT_LENGTH;
+
+function parseMarkup(body: FountainBody, markup: string): StyledText {
+  if (markup.length > MAX_MARKUP_LENGTH) throw createElementLengthError(body.paragraphs.length);
+  return parseInlineMarkup(markup);
+}
+
 function appendParagraph(body: FountainBody, type: ElementType, markup: string): ParsedParagraph {
-  const paragraph = createParagraph(type, parseInlineMarkup(markup));
+  const paragraph = createParagraph(type, parseMarkup(body, markup));
   if (paragraph.text !== '') body.paragraphs.push(paragraph);
   assertElementCount(body.paragraphs.length);
   return paragraph;
@@ -84,7 +98,7 @@ function parseSingleLine(body: FountainBody, line: string, isLastLine: boolean):
     appendParagraph(body, 'transition', line.slice(1));
   } else if (FORCED_HEADING_PATTERN.test(line)) {
     appendHeading(body, line.slice(1));
-  } else if (isHeadingLine(parseInlineMarkup(line).text)) {
+  } else if (isHeadingLine(parseMarkup(body, line).text)) {
     appendHeading(body, line);
   } else if (isLastLine && isTransitionLine(line)) {
     appendParagraph(body, 'transition', line);
