@@ -1,0 +1,24 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+/** A file outside the app. Its size is known before its content is read. */
+export interface ExternalFile {
+  name: string;
+  byteCount: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface FilePickerService {
+  /** Resolves to null when the user cancels. */
+  pickFile: () => Promise<ExternalFile | null>;
+}
+
+export const deviceFilePicker: FilePickerService = {
+  pickFile: async () => {
+    // Providers report no consistent MIME type for screenplay files, so none is filtered out.
+    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+  },
+};

@@ -1,0 +1,59 @@
+import {
+  findSceneAtIndex,
+  getDisplayText,
+  languageSchema,
+  listScenes,
+  revisionSchema,
+  scriptSchema,
+  type ScriptDocument,
+  type ScriptElement,
+} from '@fanoos/screenplay';
+import { z } from 'zod';
+
+const MAX_EXCERPT_LENGTH = 120;
+
+const excerptSchema = z.object({ text: z.string(), lang: languageSchema });
+
+type Excerpt = z.infer<typeof excerptSchema>;
+
+/** All that the Library and the widget show of a script. It is stored in the script's pointer. */
+export const scriptSummarySchema = scriptSchema
+  .pick({ id: true, title: true, language: true, bilingual: true, updatedAt: true })
+  .extend({
+    revision: revisionSchema.nullable(),
+    pageCount: z.int(),
+    sceneCount: z.int(),
+    /** The scene and the element at the saved position. */
+    scene: excerptSchema.extend({ number: z.string() }).nullable(),
+    excerpt: excerptSchema.nullable(),
+  });
+
+export type ScriptSummary = z.infer<typeof scriptSummarySchema>;
+
+function createExcerpt(element: ScriptElement): Excerpt {
+  const text = Array.from(getDisplayText(element)).slice(0, MAX_EXCERPT_LENGTH).join('');
+  return { text, lang: element.lang };
+}
+
+export function summarizeScript(document: ScriptDocument, pageCount: number): ScriptSummary {
+  const { script, elements } = document;
+  const scenes = listScenes(document);
+  const savedIndex = elements.findIndex(({ id }) => id === script.lastPosition?.elementId);
+  const positionIndex = Math.max(savedIndex, 0);
+  const scene = findSceneAtIndex(scenes, positionIndex);
+  const excerptElement = elements
+    .slice(scene ? scene.startIndex + 1 : 0, positionIndex + 1)
+    .findLast(element => element.text.trim() !== '');
+  return {
+    id: script.id,
+    title: script.title,
+    language: script.language,
+    bilingual: script.bilingual,
+    updatedAt: script.updatedAt,
+    revision: script.revisions.find(({ id }) => id === script.currentRevision) ?? null,
+    pageCount,
+    sceneCount: scenes.filter(({ heading }) => !heading.isOmitted).length,
+    scene: scene ? { ...createExcerpt(scene.heading), number: scene.number } : null,
+    excerpt: excerptElement ? createExcerpt(excerptElement) : null,
+  };
+}

@@ -1,0 +1,40 @@
+import { paginateScript, type ScriptBundle } from '@fanoos/screenplay';
+
+import type { ServiceContext } from '../services';
+import { removeScriptData, removeTombstone, writeTombstone } from './deleteScript';
+import { getProductionDataKey, getScriptKey } from './recordKeys';
+import { writeRecoveryCopy } from './recoveryCopies';
+import { summarizeScript, type ScriptSummary } from './scriptSummary';
+
+/** The document is written last, because its record is what makes the script exist. */
+export async function writeScript(
+  { records }: ServiceContext,
+  { document, productionData }: ScriptBundle,
+): Promise<ScriptSummary> {
+  const summary = summarizeScript(document, paginateScript(document).pages.length);
+  await records.write(getProductionDataKey(summary.id), productionData);
+  await records.write(getScriptKey(summary.id), document, summary);
+  return summary;
+}
+
+/**
+ * Stores a script under an unused id, whole or not at all: a tombstone stands until the last
+ * write, so start-up removes whatever a kill left behind.
+ */
+export async function writeNewScript(
+  context: ServiceContext,
+  bundle: ScriptBundle,
+): Promise<ScriptSummary> {
+  const scriptId = bundle.document.script.id;
+  await writeTombstone(context, { scriptId, openInviteIds: [] });
+  try {
+    const summary = await writeScript(context, bundle);
+    await writeRecoveryCopy(context.files, bundle);
+    await removeTombstone(context, scriptId);
+    return summary;
+  } catch (error) {
+    await removeScriptData(context, scriptId);
+    await removeTombstone(context, scriptId);
+    throw error;
+  }
+}

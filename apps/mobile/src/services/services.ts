@@ -1,0 +1,33 @@
+import type { ClipboardService } from './clipboard';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { FilePickerService } from './filePicker';
+import type { FileService } from './files';
+import type { HapticsService } from './haptics';
+import type { LifecycleState } from './lifecycle';
+import type { LinkService } from './links';
+import type { LocaleService } from './locale';
+import type { Observable } from './observable';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { RecordStore } from './storage/RecordStore';
+
+/** Everything that the app needs from outside JavaScript. An entry point supplies it. */
+export interface Services {
+  clipboard: ClipboardService;
+  clock: Clock;
+  connectivity: Observable<Connectivity>;
+  /** Returns a new UUID. */
+  createId: () => string;
+  filePicker: FilePickerService;
+  files: FileService;
+  haptics: HapticsService;
+  lifecycle: Observable<LifecycleState>;
+  links: LinkService;
+  locale: LocaleService;
+  storage: KeyValueStorage;
+}
+
+/** The services, with the one record store that serializes all access to `storage`. */
+export interface ServiceContext extends Services {
+  records: RecordStore;
+}

@@ -1,0 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** The part of AsyncStorage that the app uses. Only a single `setItem` is atomic. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+}
+
+export const deviceStorage: KeyValueStorage = AsyncStorage;

@@ -1,0 +1,10 @@
+import type { z } from 'zod';
+
+/** Returns undefined when `text` is not JSON or does not match `schema`. */
+export function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
