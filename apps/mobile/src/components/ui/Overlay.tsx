@@ -1,0 +1,107 @@
+import { DURATIONS } from '@fanoos/design-tokens';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { BlurView } from 'expo-blur';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useBackButton } from '../../hooks/useBackButton';
+import { useTheme } from '../../theme/theme';
+
+const BLUR_INTENSITY = 14;
+
+interface OverlayStack {
+  /** The ids of the open overlays, topmost last. */
+  ids: string[];
+  setIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const OverlayStackContext = createContext<OverlayStack>({ ids: [], setIds: () => undefined });
+
+/** Draws overlays above `children`, and hides `children` from screen readers meanwhile. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const [ids, setIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ ids, setIds }), [ids]);
+  return (
+    <OverlayStackContext value={stack}>
+      <PortalProvider>
+        <View aria-hidden={ids.length > 0} collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </PortalProvider>
+    </OverlayStackContext>
+  );
+}
+
+interface OverlayProps {
+  /** Called for a tap on the backdrop and for Android's back button. Omit it to ignore both. */
+  onDismiss?: () => void;
+  /** Leaves the screen behind readable. */
+  isBackdropClear?: boolean;
+  children: ReactNode;
+}
+
+/** A modal layer over the whole app, open for as long as it is mounted. */
+export function Overlay({ onDismiss, isBackdropClear, children }: OverlayProps): ReactElement {
+  const id = useId();
+  const { ids, setIds } = useContext(OverlayStackContext);
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  useBackButton(onDismiss);
+
+  useEffect(() => {
+    setIds(openIds => [...openIds, id]);
+    return () => setIds(openIds => openIds.filter(openId => openId !== id));
+  }, [id, setIds]);
+
+  // A layout effect's cleanup runs before the editor takes the focus back in the same commit.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        aria-hidden={ids.at(-1) !== id}
+        collapsable={false}
+        onAccessibilityEscape={onDismiss}
+        style={StyleSheet.absoluteFill}
+      >
+        {!isBackdropClear && (
+          <Animated.View
+            entering={FadeIn.duration(DURATIONS.dialog)}
+            style={StyleSheet.absoluteFill}
+          >
+            <BlurView intensity={BLUR_INTENSITY} style={StyleSheet.absoluteFill} />
+            <View style={[styles.fill, { backgroundColor: colors.backdrop }]} />
+          </Animated.View>
+        )}
+        {onDismiss && (
+          <Pressable
+            role="button"
+            aria-label={t('actions.dismiss')}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
