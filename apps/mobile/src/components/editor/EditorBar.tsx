@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { focusRequested } from '../../stores/editor/editorSlice';
+import { createStyleHook } from '../../theme/theme';
+import { Chip } from '../ui/Chip';
+import { BarRow } from './BarRow';
+import { ElementTypeButtons } from './ElementTypeButtons';
+import { FindBar } from './FindBar';
+import { FormatButtons } from './FormatButtons';
+import { HistoryButtons } from './HistoryButtons';
+import { LanguageSwitch } from './LanguageSwitch';
+import { SelectionBar } from './SelectionBar';
+import { SuggestionChips } from './SuggestionChips';
+
+function KeyboardBar(): ReactElement {
+  const elementId = useAppSelector(state => state.editor.selection.elementId);
+  const hasSelectedText = useAppSelector(
+    ({ editor }) => editor.selection.start < editor.selection.end,
+  );
+  return (
+    <>
+      {/* The key returns the strip to its first suggestion on each new element. */}
+      <BarRow key={elementId} leading={<LanguageSwitch />} trailing={<HistoryButtons />}>
+        {!hasSelectedText && <SuggestionChips />}
+        <FormatButtons />
+      </BarRow>
+      <ElementTypeButtons />
+    </>
+  );
+}
+
+function ReadingBar(): ReactElement {
+  const { t } = useTranslation('editor');
+  const dispatch = useAppDispatch();
+  return (
+    <BarRow trailing={<HistoryButtons />}>
+      <Chip
+        tone="accent"
+        icon="pencil-outline"
+        label={t('write')}
+        onPress={() => dispatch(focusRequested())}
+      />
+    </BarRow>
+  );
+}
+
+const BARS = {
+  reading: ReadingBar,
+  writing: KeyboardBar,
+  selecting: SelectionBar,
+  finding: FindBar,
+};
+
+/** The controls of the current mode. They ride on the keyboard. */
+export function EditorBar(): ReactElement {
+  const styles = useStyles();
+  const Bar = BARS[useAppSelector(state => state.editor.mode)];
+  return (
+    <View role="toolbar" style={styles.bar}>
+      <Bar />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.outline },
+}));

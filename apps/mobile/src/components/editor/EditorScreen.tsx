@@ -1,0 +1,44 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RootStackParamList } from '../../core/routes';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Skeleton } from '../ui/Skeleton';
+import { EditorPane } from './EditorPane';
+import { useEditorSession } from './useEditorSession';
+
+/** A heading and the paragraphs of a scene. */
+const SKELETON_HEIGHTS = [20, 60, 40, 60, 40];
+
+export function EditorScreen({
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Editor'>): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const { scriptId, startsWriting = false } = route.params;
+  const { isOpen, failure, loadScript } = useEditorSession(scriptId, startsWriting);
+
+  if (isOpen) return <EditorPane key={scriptId} />;
+  if (!failure) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <Skeleton heights={SKELETON_HEIGHTS} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen layout="fixed" header={<ScreenHeader />}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('openFailed')}
+        message={t(`common:storage.${failure}`)}
+      >
+        {failure !== 'missing' && <Button label={t('common:actions.retry')} onPress={loadScript} />}
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { getDisplayText, type PageBreak, type ScriptElement } from '@fanoos/screenplay';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { areListsEqual } from '../../stores/areListsEqual';
+import {
+  selectIsInRange,
+  selectMatches,
+  selectStarColor,
+} from '../../stores/editor/editorSelectors';
+import { rangeElementTapped } from '../../stores/editor/editorSlice';
+import {
+  selectElement,
+  selectOpenScript,
+  selectSceneNumber,
+} from '../../stores/openScript/openScriptSelectors';
+import { useTheme } from '../../theme/theme';
+import { ElementFrame } from '../script/ElementFrame';
+import type { ScriptGeometry } from '../script/scriptGeometry';
+import type { TextHighlight } from '../script/textRuns';
+import { Touchable } from '../ui/Touchable';
+import { ElementInput } from './ElementInput';
+
+const NO_PAGE_BREAKS: PageBreak[] = [];
+
+interface ElementRowProps {
+  elementId: string;
+  geometry: ScriptGeometry;
+}
+
+function useMatchHighlights(elementId: string): TextHighlight[] {
+  const { colors } = useTheme();
+  return useAppSelector(state => {
+    const { selection } = state.editor;
+    const matches = selectMatches(state).filter(match => match.elementId === elementId);
+    return matches.map(({ start, end }) =>
+      selection.elementId === elementId && selection.start === start
+        ? { start, end, backgroundColor: colors.accentOutline, underlineColor: colors.accentText }
+        : { start, end, backgroundColor: colors.accentTint },
+    );
+  }, areListsEqual);
+}
+
+/** Returns the element's last value once it has left the script. */
+function useRetainedElement(element: ScriptElement | undefined): ScriptElement | undefined {
+  const lastElement = useRef(element);
+  useEffect(() => {
+    if (element) lastElement.current = element;
+  }, [element]);
+  return element ?? lastElement.current;
+}
+
+/** Subscribes by id, so that a keystroke renders this row alone. */
+export const ElementRow = memo(function ElementRow({
+  elementId,
+  geometry,
+}: ElementRowProps): ReactElement | null {
+  const { t } = useTranslation('editor');
+  const dispatch = useAppDispatch();
+  const row = useAppSelector(
+    state => ({
+      element: selectElement(state, elementId),
+      sceneNumber: selectSceneNumber(state, elementId),
+      starColor: selectStarColor(state, elementId),
+      isSelecting: state.editor.mode === 'selecting',
+      isInRange: selectIsInRange(state, elementId),
+      isHighlighted: state.editor.highlightedElementId === elementId,
+    }),
+    shallowEqual,
+  );
+  const pageBreaks = useAppSelector(
+    state => selectOpenScript(state).analysis?.pageBreaks.get(elementId) ?? NO_PAGE_BREAKS,
+    areListsEqual,
+  );
+  const highlights = useMatchHighlights(elementId);
+  const element = useRetainedElement(row.element);
+  if (!element) return null;
+
+  const isRemoved = row.element === undefined;
+  return (
+    // Native views that are flattened and unflattened move their children, which blurs an input.
+    <View collapsable={false} style={isRemoved && styles.removedRow}>
+      <View collapsable={false} aria-hidden={isRemoved || row.isSelecting}>
+        <ElementFrame
+          element={element}
+          geometry={geometry}
+          sceneNumber={row.sceneNumber}
+          pageBreaks={pageBreaks}
+          starColor={row.starColor}
+          isHighlighted={row.isInRange || row.isHighlighted}
+        >
+          <ElementInput element={element} scale={geometry.scale} highlights={highlights} />
+        </ElementFrame>
+      </View>
+      {row.isSelecting && (
+        <Touchable
+          role="checkbox"
+          aria-checked={row.isInRange}
+          aria-label={getDisplayText(element) || t(`elementTypes.${element.type}`)}
+          onPress={() => dispatch(rangeElementTapped(elementId))}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ removedRow: { height: 1, overflow: 'hidden' } });

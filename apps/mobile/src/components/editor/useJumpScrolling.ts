@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, type RefObject } from 'react';
+
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
+import { jumpCompleted } from '../../stores/editor/editorSlice';
+import { selectCaretIndex } from '../../stores/openScript/openScriptSelectors';
+
+/** Scrolls a requested element to the top of the list, once the editor is the visible screen. */
+export function useJumpScrolling(listRef: RefObject<FlashListRef<string> | null>): void {
+  const store = useAppStore();
+  const isScreenFocused = useIsFocused();
+  const isJumpPending = useAppSelector(state => state.editor.isJumpPending);
+
+  useEffect(() => {
+    if (!isJumpPending || !isScreenFocused) return;
+    void listRef.current?.scrollToIndex({
+      index: selectCaretIndex(store.getState()),
+      animated: false,
+    });
+    store.dispatch(jumpCompleted());
+  }, [isJumpPending, isScreenFocused, listRef, store]);
+}

@@ -1,0 +1,81 @@
+import { SIZES, SPACING } from '@fanoos/design-tokens';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { pickAndImportFile } from '../../stores/library/importThunks';
+import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { SearchField } from '../ui/SearchField';
+
+interface LibraryHeaderProps {
+  /** Null while the search field is closed. */
+  query: string | null;
+  onChangeQuery: (query: string | null) => void;
+  hasActions: boolean;
+}
+
+export function LibraryHeader({
+  query,
+  onChangeQuery,
+  hasActions,
+}: LibraryHeaderProps): ReactElement {
+  const { t } = useTranslation('library');
+  const dispatch = useAppDispatch();
+
+  if (query !== null) {
+    return (
+      <View style={styles.header}>
+        <SearchField
+          autoFocus
+          label={t('search.field')}
+          value={query}
+          onChangeText={onChangeQuery}
+          style={styles.fill}
+        />
+        <IconButton icon="close" label={t('search.close')} onPress={() => onChangeQuery(null)} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="screenTitle"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.fill}
+      >
+        {t('title')}
+      </AppText>
+      {hasActions && (
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('search.open')}
+            onPress={() => onChangeQuery('')}
+          />
+          <IconButton
+            icon="folder-open-outline"
+            label={t('import.openFile')}
+            onPress={() => dispatch(pickAndImportFile())}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: SIZES.input + 2 * SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+import { persistedSettings } from '../settings/settingsSlice';
+import type { PersistedState } from './persistedState';
+
+export const PERSISTED_STATES: PersistedState[] = [persistedSettings];
