@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import { deviceClipboard } from '../src/services/clipboard';
+import { systemClock } from '../src/services/clock';
+import { observeConnectivity, type Connectivity } from '../src/services/connectivity';
+import { deviceFilePicker } from '../src/services/filePicker';
+import { deviceFiles } from '../src/services/files';
+import { deviceHaptics } from '../src/services/haptics';
+import { observeLifecycle } from '../src/services/lifecycle';
+import { deviceLinks } from '../src/services/links';
+import { deviceLocale } from '../src/services/locale';
+import {
+  createObservable,
+  type MutableObservable,
+  type Observable,
+} from '../src/services/observable';
+import type { Services } from '../src/services/services';
+import { deviceStorage } from '../src/services/storage/keyValueStorage';
+import { browserFilePicker } from './preview/browserFilePicker';
+import { createBrowserFiles, createBrowserStorage } from './preview/browserStorage';
+import { FaultyStorage } from './services/FaultyStorage';
+import { InMemoryClipboard } from './services/InMemoryClipboard';
+
+export const IS_PREVIEW = Platform.OS === 'web';
+
+/** The services, with the switches that the dev controls operate. */
+export interface DevServices extends Services {
+  connectivity: MutableObservable<Connectivity>;
+  storage: FaultyStorage;
+}
+
+/** Follows `source`, and can be set by hand until `source` next changes. */
+function createOverride<Value>(source: Observable<Value>): MutableObservable<Value> {
+  const override = createObservable(source.getValue());
+  source.subscribe(override.setValue);
+  return override;
+}
+
+/** Takes the real service wherever it runs, and a stand-in elsewhere. */
+export function createDevServices(): DevServices {
+  return {
+    clipboard: IS_PREVIEW ? new InMemoryClipboard() : deviceClipboard,
+    clock: systemClock,
+    connectivity: createOverride(observeConnectivity()),
+    createId: randomUUID,
+    filePicker: IS_PREVIEW ? browserFilePicker : deviceFilePicker,
+    files: IS_PREVIEW ? createBrowserFiles() : deviceFiles,
+    haptics: IS_PREVIEW ? { playTap: () => undefined } : deviceHaptics,
+    lifecycle: observeLifecycle(),
+    links: deviceLinks,
+    locale: deviceLocale,
+    storage: new FaultyStorage(IS_PREVIEW ? createBrowserStorage() : deviceStorage),
+  };
+}

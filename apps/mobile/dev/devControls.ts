@@ -1,0 +1,43 @@
+import { EMPTY_PRODUCTION_DATA, parseFountain } from '@fanoos/screenplay';
+
+import { addScript, loadLibrary } from '../src/stores/library/libraryThunks';
+import type { AppStore } from '../src/stores/store';
+import type { DevServices } from './createDevServices';
+import { SAMPLE_SCRIPTS } from './samples';
+
+export type SampleName = keyof typeof SAMPLE_SCRIPTS;
+
+/** What the dev panel and the browser tests can do to the running app. */
+export interface DevControls {
+  services: DevServices;
+  store: AppStore;
+  /** Resolves to the title of the added script. */
+  addFountainScript: (fountain: string) => Promise<string>;
+  addSample: (name: SampleName) => Promise<string>;
+  reloadLibrary: () => void;
+}
+
+declare global {
+  var fanoosDev: DevControls;
+}
+
+export function createDevControls(services: DevServices, store: AppStore): DevControls {
+  async function addFountainScript(fountain: string): Promise<string> {
+    const { createId, clock } = services;
+    const { document } = parseFountain(fountain, {
+      fileName: 'Sample.fountain',
+      createId,
+      importedAt: clock.getNow(),
+    });
+    await store.dispatch(addScript({ document, productionData: EMPTY_PRODUCTION_DATA }));
+    return document.script.title;
+  }
+
+  return {
+    services,
+    store,
+    addFountainScript,
+    addSample: name => addFountainScript(SAMPLE_SCRIPTS[name]),
+    reloadLibrary: () => void store.dispatch(loadLibrary()),
+  };
+}

@@ -1,0 +1,18 @@
+import { TextInput } from 'react-native';
+
+/** Adds the native behaviour that react-native-web lacks and the app relies on. */
+export function installPreviewPolyfills(): void {
+  // The bottom sheet's text input calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  Object.assign(HTMLTextAreaElement.prototype, {
+    setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
+  });
+
+  // On a phone, pressing a control does not take the focus from the text input.
+  document.addEventListener('mousedown', event => {
+    const { target } = event;
+    const isBarControl = target instanceof Element && target.matches('[role=toolbar] :not(input)');
+    if (isBarControl) event.preventDefault();
+  });
+}

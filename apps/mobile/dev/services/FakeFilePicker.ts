@@ -1,0 +1,15 @@
+import type { ExternalFile, FilePickerService } from '../../src/services/filePicker';
+
+export function createTextFile(name: string, text: string): ExternalFile {
+  const bytes = new TextEncoder().encode(text);
+  return { name, byteCount: bytes.length, readBytes: async () => bytes };
+}
+
+export class FakeFilePicker implements FilePickerService {
+  /** Null cancels the picker. */
+  nextFile: ExternalFile | null = null;
+
+  async pickFile(): Promise<ExternalFile | null> {
+    return this.nextFile;
+  }
+}

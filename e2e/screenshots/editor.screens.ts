@@ -1,0 +1,56 @@
+import { test } from './capture';
+
+function getInputs(app, type) {
+  return app.getControl('editor:inputLabel', 'textbox', {
+    type: app.t(`editor:elementTypes.${type}`),
+  });
+}
+
+test('reading and writing', async ({ app, page, captureScreen }) => {
+  await app.openSample();
+  await captureScreen('editor-reading');
+  await getInputs(app, 'dialogue').first().click();
+  await page.keyboard.press('Control+End');
+  await captureScreen('editor-writing');
+  await page.keyboard.press('Enter');
+  await captureScreen('editor-suggestions');
+  await page.mouse.wheel(0, 1_000);
+  await captureScreen('editor-page-break');
+});
+
+test('bilingual script', async ({ app, captureScreen }) => {
+  await app.openSample('bilingual');
+  await getInputs(app, 'character').first().click();
+  await captureScreen('editor-bilingual');
+});
+
+test('editing tools', async ({ app, page, captureScreen }) => {
+  await app.openSample();
+  const name = await getInputs(app, 'character').first().inputValue();
+  await app.press('editor:tools.title');
+  await captureScreen('editor-tools');
+  await app.press('editor:tools.find');
+  await app.getControl('editor:tools.find', 'textbox').fill(name);
+  await captureScreen('editor-find');
+  await app.openTool('editor:tools.select');
+  await page.getByRole('checkbox').nth(2).click();
+  await page.getByRole('checkbox').nth(4).click();
+  await captureScreen('editor-select');
+  await app.openTool('editor:tools.format');
+  await captureScreen('editor-format');
+});
+
+test('storage failures', async ({ app, page, captureScreen }) => {
+  const title = await app.addSample();
+  await app.setStorageFault('unavailable');
+  await page.getByRole('button', { name: title, exact: true }).click();
+  await captureScreen('editor-open-failed');
+  await app.setStorageFault('slow');
+  await app.press('actions.retry');
+  await captureScreen('editor-loading');
+  await app.setStorageFault('full');
+  await getInputs(app, 'action').first().click();
+  await page.keyboard.type(' ');
+  await page.getByText(app.t('storage.notSaved')).last().waitFor();
+  await captureScreen('editor-not-saved');
+});

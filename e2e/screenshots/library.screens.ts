@@ -1,0 +1,51 @@
+import { test } from './capture';
+
+test('empty Library and New Script', async ({ app, captureScreen }) => {
+  await captureScreen('library-empty');
+  await app.press('library:newScript');
+  await app.press('library:bilingual.title', 'switch');
+  await app.press('library:startWriting');
+  await captureScreen('library-new-script');
+});
+
+test('full Library', async ({ app, page, captureScreen }) => {
+  for (const name of ['ru', 'hi', 'ar', 'en']) if (name !== app.language) await app.addSample(name);
+  const title = await app.addSample();
+  await captureScreen('library-full');
+  await app.press('library:rowMenu', 'button', { title });
+  await captureScreen('library-row-menu');
+  await app.press('actions.rename');
+  await captureScreen('library-rename');
+  await app.press('actions.save');
+  await app.press('library:rowMenu', 'button', { title });
+  await app.press('actions.delete');
+  await captureScreen('library-delete');
+  await app.press('actions.cancel');
+  await app.press('library:search.open');
+  await page.keyboard.type('zebra');
+  await captureScreen('library-search-empty');
+});
+
+test('loading and failed Library', async ({ app, page, captureScreen }) => {
+  await app.setStorageFault('unavailable');
+  await page.evaluate(() => fanoosDev.reloadLibrary());
+  await captureScreen('library-failed');
+  await app.setStorageFault('slow');
+  await app.press('actions.retry');
+  await captureScreen('library-loading');
+});
+
+test('import', async ({ app, captureScreen }) => {
+  await app.importFile('Draft.fdx', '<FinalDraft><Content>');
+  await captureScreen('import-failed');
+  await app.press('actions.close');
+  await app.setStorageFault('slow');
+  await app.importFile(
+    'Draft.fountain',
+    '# Act one\n\nINT. HALL - DAY #1#\n\nDust. /* cut */\n\nEXT. YARD - DAY #2#\n',
+  );
+  await captureScreen('import-progress');
+  await app.setStorageFault('none');
+  await app.getControl('library:import.openScript').waitFor();
+  await captureScreen('import-report');
+});
