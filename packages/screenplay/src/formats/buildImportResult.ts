@@ -75,5 +75,6 @@ export function buildImportResult(parsed: ParsedScript, options: ImportOptions):
       ...parsed.warnings,
       { code: 'notes', count: records.length === 0 ? parsed.notes.length : 0 },
     ]),
+    hasSequentialSceneNumbers: false,
   };
 }

@@ -32,4 +32,6 @@ export type ImportWarning = CodeCount<ImportWarningCode>;
 export interface ImportResult {
   document: ScriptDocument;
   warnings: ImportWarning[];
+  /** The file numbers its scenes from 1 in order, and the script does not lock those numbers. */
+  hasSequentialSceneNumbers: boolean;
 }

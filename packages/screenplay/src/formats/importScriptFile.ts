@@ -5,7 +5,7 @@ import { parseFountain } from './fountain/parseFountain';
 import { ImportError } from './importError';
 import { assertElementLimits, assertImportSize, truncateTitle } from './importLimits';
 import type { ImportOptions, ImportResult } from './importResult';
-import { parseLantern, type LanternBundle } from './lantern';
+import { parseLantern, type ScriptBundle } from './lantern';
 
 /** Node, browsers and Expo all provide this global; the package's `lib` has no type for it. */
 declare const TextDecoder: new (
@@ -15,7 +15,7 @@ declare const TextDecoder: new (
 
 export const SCRIPT_FILE_EXTENSIONS = ['fdx', 'fountain', 'lantern'] as const;
 
-export interface ImportedFile extends ImportResult, LanternBundle {
+export interface ImportedFile extends ImportResult, ScriptBundle {
   /** The script id inside a .lantern file, under which this device may hold its photos. */
   sourceScriptId: string | null;
 }
@@ -33,7 +33,13 @@ function importLantern(text: string, options: ImportOptions): ImportedFile {
   assertElementLimits(document.elements);
   const { id: sourceScriptId, title } = document.script;
   const script = { ...document.script, id: options.createId(), title: truncateTitle(title) };
-  return { document: { ...document, script }, productionData, warnings: [], sourceScriptId };
+  return {
+    document: { ...document, script },
+    productionData,
+    warnings: [],
+    hasSequentialSceneNumbers: false,
+    sourceScriptId,
+  };
 }
 
 /** Reads a file as a new script, in the format that its extension names. Throws `ImportError`. */

@@ -9,4 +9,4 @@ export { ImportError, type ImportErrorCode, type ImportErrorParameters } from '.
 export { assertImportSize } from './importLimits';
 export type { ImportOptions, ImportResult, ImportWarning, ImportWarningCode } from './importResult';
 export { importScriptFile, SCRIPT_FILE_EXTENSIONS, type ImportedFile } from './importScriptFile';
-export { parseLantern, serializeLantern, type LanternBundle, type LanternOptions } from './lantern';
+export { parseLantern, serializeLantern, type ScriptBundle, type LanternOptions } from './lantern';

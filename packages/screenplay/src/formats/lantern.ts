@@ -11,7 +11,7 @@ import { ImportError } from './importError';
 
 const LANTERN_VERSION = 1;
 
-export interface LanternBundle {
+export interface ScriptBundle {
   document: ScriptDocument;
   productionData: ProductionData;
 }
@@ -32,7 +32,7 @@ const lanternSchema = scriptDocumentSchema.extend({
 });
 
 export function serializeLantern(
-  { document, productionData }: LanternBundle,
+  { document, productionData }: ScriptBundle,
   options: LanternOptions = { includesNotes: true, includesProductionData: true },
 ): string {
   const file: z.infer<typeof lanternSchema> = {
@@ -60,7 +60,7 @@ function parseJson(text: string): unknown {
 }
 
 /** Reads a .lantern file with every id unchanged and no size limit. Throws `ImportError`. */
-export function parseLantern(text: string): LanternBundle {
+export function parseLantern(text: string): ScriptBundle {
   const json = parseJson(text);
   const version = versionSchema.safeParse(json).data?.version;
   if (version !== undefined && version > LANTERN_VERSION) {

@@ -125,5 +125,7 @@ export function parseFdx(xml: string, options: ImportOptions): ImportResult {
     },
     options,
   );
-  return { document: convertRightAlignment(document), warnings };
+  const hasSequentialSceneNumbers =
+    body.sceneNumbers.size > 0 && !document.script.sceneNumbersLocked;
+  return { document: convertRightAlignment(document), warnings, hasSequentialSceneNumbers };
 }

@@ -18,8 +18,8 @@ function buildTitlePage(...paragraphs: [alignment: string, text: string][]) {
 
 function importFdx(content: string, otherSections = '') {
   const xml = `<FinalDraft><Content>${content}</Content>${otherSections}</FinalDraft>`;
-  const { document, warnings } = parseFdx(xml, buildImportOptions('Night Shift.fdx'));
-  return { ...document, warnings };
+  const { document, ...report } = parseFdx(xml, buildImportOptions('Night Shift.fdx'));
+  return { ...document, ...report };
 }
 
 const HEADING = buildParagraph('Scene Heading', 'INT. HALL - DAY');
@@ -122,7 +122,10 @@ describe('FDX scene numbers', () => {
   });
 
   it('leaves consecutive numbers unlocked', () => {
-    expect(importNumberedScenes('1', '2').script.sceneNumbersLocked).toBe(false);
+    expect(importNumberedScenes('1', '2')).toMatchObject({
+      script: { sceneNumbersLocked: false },
+      hasSequentialSceneNumbers: true,
+    });
   });
 
   it('reads a numbered OMITTED heading as an omitted scene', () => {
