@@ -28,7 +28,7 @@ def build_invitation_message(invite: Invite, writer_email: str, title: str) -> M
     values = {
         "writer": writer_email,
         "title": title,
-        "date": invite.expires_at.date().isoformat(),
+        "date": invite.expires_at.date().isoformat().replace("-", "\N{NON-BREAKING HYPHEN}"),
     }
     if language == "ar":
         values = {name: isolate_direction(value) for name, value in values.items()}

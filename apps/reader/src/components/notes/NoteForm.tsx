@@ -57,22 +57,24 @@ export function NoteForm({ elementId, lineText, language, onClose }: NoteFormPro
       onKeyDown={handleKeyDown}
     >
       <NoteQuote text={quote} language={language} />
-      <textarea
-        aria-label={t('notes.label')}
-        aria-invalid={isTooLong}
-        placeholder={t('notes.label')}
-        dir={body ? 'auto' : undefined}
-        rows={4}
-        autoFocus
-        readOnly={submission.isPending}
-        value={body}
-        onFocus={event => event.target.setSelectionRange(body.length, body.length)}
-        // The server stores one note for each id. Edited text takes a new id, or else a retry
-        // after a lost response would drop the edit.
-        onChange={event =>
-          saveUnsentNote({ id: createUuid(), elementId, quote, body: event.target.value })
-        }
-      />
+      <div>
+        <textarea
+          aria-label={t('notes.label')}
+          aria-invalid={isTooLong}
+          placeholder={t('notes.label')}
+          dir={body ? 'auto' : undefined}
+          rows={4}
+          autoFocus
+          readOnly={submission.isPending}
+          value={body}
+          onFocus={event => event.target.setSelectionRange(body.length, body.length)}
+          // The server stores one note for each id. Edited text takes a new id, or else a retry
+          // after a lost response would drop the edit.
+          onChange={event =>
+            saveUnsentNote({ id: createUuid(), elementId, quote, body: event.target.value })
+          }
+        />
+      </div>
       <ErrorMessage error={submission.error} />
       <footer>
         <span className="metadata">

@@ -44,7 +44,21 @@
   box-shadow: 0 4px var(--neutralEdge);
 }
 
+/* Containment keeps a keystroke from laying out the whole script again. */
+.note-form :is(textarea, bdi) {
+  display: block;
+  contain: strict;
+}
+
+.note-form bdi {
+  width: 13ch;
+  height: 1lh;
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
+}
+
 .note-form textarea {
+  height: 7rem;
   resize: vertical;
 }
 

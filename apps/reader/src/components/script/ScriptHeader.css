@@ -3,7 +3,7 @@
   top: 0;
   z-index: 1;
   display: grid;
-  grid-template: 'mark title tools' 'details details details' / auto minmax(0, 1fr) auto;
+  grid-template: 'mark title tools' / auto minmax(0, 1fr) auto;
   align-items: center;
   column-gap: var(--space-sm);
   padding: var(--space-sm) var(--space-lg);
@@ -24,7 +24,9 @@
   white-space: nowrap;
 }
 
-.script-header > p {
+/* On a phone the details scroll away with the hint instead. */
+.script-header > .script-details {
+  display: none;
   grid-area: details;
   color: var(--secondaryText);
   font: var(--font-caption);
@@ -45,5 +47,9 @@
     grid-template-areas: 'mark title tools' 'mark details tools';
     column-gap: var(--space-md);
     padding: var(--space-md) var(--space-xl);
+  }
+
+  .script-header > .script-details {
+    display: block;
   }
 }

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoListOutline } from 'react-icons/io5';
 
-import { formatDate, formatRelativeTime } from '../../i18n/dates';
 import { Button } from '../ui/Button';
 import { LanguagePicker } from '../ui/LanguagePicker';
 import { LanternMark } from '../ui/LanternMark';
 import type { ScriptLayout } from './layoutSnapshot';
 import { SceneList } from './SceneList';
+import { ScriptDetails } from './ScriptDetails';
 import './ScriptHeader.css';
 
 interface ScriptHeaderProps {
@@ -17,7 +17,7 @@ interface ScriptHeaderProps {
 }
 
 export function ScriptHeader({ script, layout }: ScriptHeaderProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [isSceneListOpen, setIsSceneListOpen] = useState(false);
   return (
     <header className="script-header">
@@ -25,13 +25,7 @@ export function ScriptHeader({ script, layout }: ScriptHeaderProps): ReactElemen
       <h1>
         <bdi>{script.snapshot.script.title}</bdi>
       </h1>
-      <p>
-        {t('script.details', {
-          writer: script.writerEmail,
-          date: formatDate(script.sentAt, i18n.language),
-          expiry: formatRelativeTime(script.expiresAt, i18n.language),
-        })}
-      </p>
+      <ScriptDetails script={script} />
       <nav>
         <Button
           variant="pill"

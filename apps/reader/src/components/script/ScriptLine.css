@@ -3,7 +3,6 @@
 .line {
   --start-indent: 0%;
   --end-indent: 0%;
-  position: relative;
   display: grid;
   grid-template-columns: var(--gutter) var(--start-indent) minmax(0, 1fr) var(--end-indent) var(
       --gutter
@@ -15,7 +14,13 @@
   -webkit-tap-highlight-color: transparent;
 }
 
-.line::before {
+/* Thousands of positioned lines would slow every frame, so only those that need it are. */
+.line:is(:hover, :focus, [aria-expanded='true']),
+.line:has(> .line-marks) {
+  position: relative;
+}
+
+.line:is(:hover, :focus, [aria-expanded='true'])::before {
   content: '';
   position: absolute;
   inset: -2px calc(var(--gutter) - 5px);

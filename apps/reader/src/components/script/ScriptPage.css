@@ -21,6 +21,12 @@
   text-align: center;
 }
 
+.script-hint .script-details {
+  display: block;
+  margin-bottom: var(--space-sm);
+  text-wrap: balance;
+}
+
 .script-banner {
   display: flex;
   align-items: center;
@@ -58,6 +64,10 @@
   .script-page {
     --gutter: 52px;
     --sheet-padding: 36px;
+  }
+
+  .script-hint .script-details {
+    display: none;
   }
 
   .script-sheet {

@@ -6,6 +6,7 @@ import { useDocumentTitle } from 'usehooks-ts';
 import { useNotes } from '../../hooks/useNotes';
 import { Button } from '../ui/Button';
 import { layoutSnapshot } from './layoutSnapshot';
+import { ScriptDetails } from './ScriptDetails';
 import { ScriptHeader } from './ScriptHeader';
 import './ScriptPage.css';
 import { ScriptSheet } from './ScriptSheet';
@@ -21,6 +22,7 @@ export function ScriptPage({ script }: { script: ReaderScript }): ReactElement {
       <ScriptHeader script={script} layout={layout} />
       <main className="script-page" dir={layout.direction}>
         <p className="script-hint" dir={i18n.dir()}>
+          <ScriptDetails script={script} />
           {t('script.hint')} <span className="keyboard-hint">{t('script.keyboardHint')}</span>
         </p>
         {notes.isLoadingError && (
