@@ -21,14 +21,17 @@ interface ScriptTextProps {
   emphasisRanges?: readonly EmphasisRange[];
   highlights?: readonly TextHighlight[];
   numberOfLines?: number;
+  allowFontScaling?: boolean;
 }
 
 function getRunStyle(run: TextRun, isBold: boolean): TextStyle {
   const isUnderlined = run.underline || run.highlight?.underlineColor !== undefined;
+  const underline = isUnderlined ? 'underline' : 'none';
   return {
     ...getScriptFace(run.writingSystem, { isBold: isBold || run.bold, isItalic: run.italic }),
     backgroundColor: run.highlight?.backgroundColor,
-    textDecorationLine: isUnderlined ? 'underline' : 'none',
+    color: run.highlight?.color,
+    textDecorationLine: run.highlight?.isStruckOut ? 'line-through' : underline,
     textDecorationColor: run.highlight?.underlineColor,
   };
 }
@@ -44,6 +47,7 @@ export function ScriptText({
   emphasisRanges,
   highlights,
   numberOfLines,
+  allowFontScaling,
 }: ScriptTextProps): ReactElement {
   const { colors } = useTheme();
   const direction = getDirection(lang);
@@ -52,6 +56,7 @@ export function ScriptText({
     <View style={UNMIRRORED}>
       <Text
         numberOfLines={numberOfLines}
+        allowFontScaling={allowFontScaling}
         textBreakStrategy="simple"
         style={[paragraphStyles[direction], paragraphStyles[textAlign], font]}
       >

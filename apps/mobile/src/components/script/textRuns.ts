@@ -11,7 +11,9 @@ export interface TextHighlight {
   start: number;
   end: number;
   backgroundColor: string;
+  color?: string;
   underlineColor?: string;
+  isStruckOut?: boolean;
 }
 
 export interface TextRun extends StyledRun {

@@ -1,4 +1,4 @@
-import { listScenes, type ScriptDocument } from '@fanoos/screenplay';
+import { listScenes, type Scene, type ScriptDocument } from '@fanoos/screenplay';
 
 /** The order of a script's elements and scenes. Typing leaves it, and so the row list, unchanged. */
 export interface Outline {
@@ -22,9 +22,17 @@ export function buildOutline(document: ScriptDocument): Outline {
   };
 }
 
+function hasSameLockedNumbers(first: readonly Scene[], second: readonly Scene[]): boolean {
+  if (first === second) return true;
+  return (
+    first.length === second.length &&
+    first.every((scene, index) => scene.lockedNumber === second[index]?.lockedNumber)
+  );
+}
+
 export function hasSameOutline(first: ScriptDocument, second: ScriptDocument): boolean {
   return (
-    first.scenes === second.scenes &&
+    hasSameLockedNumbers(first.scenes, second.scenes) &&
     first.script.sceneNumbersLocked === second.script.sceneNumbersLocked &&
     first.elements.length === second.elements.length &&
     first.elements.every((element, index) => {

@@ -2,6 +2,7 @@ import {
   buildSuggestionIndex,
   paginateScript,
   type PageBreak,
+  type Pagination,
   type ScriptDocument,
   type SuggestionIndex,
 } from '@fanoos/screenplay';
@@ -14,6 +15,7 @@ export interface ScriptAnalysis {
   elementPageNumbers: number[];
   /** By element id. */
   pageBreaks: Map<string, PageBreak[]>;
+  sceneExtents: Pagination['sceneExtents'];
   suggestionIndex: SuggestionIndex;
 }
 
@@ -30,11 +32,12 @@ export function groupPageBreaks(pageBreaks: PageBreak[]): Map<string, PageBreak[
 }
 
 export function analyzeScript(document: ScriptDocument): ScriptAnalysis {
-  const { pages, elementPageNumbers, pageBreaks } = getPagination(document);
+  const { pages, elementPageNumbers, pageBreaks, sceneExtents } = getPagination(document);
   return {
     pageCount: pages.length,
     elementPageNumbers,
     pageBreaks: groupPageBreaks(pageBreaks),
+    sceneExtents,
     suggestionIndex: buildSuggestionIndex(document.elements),
   };
 }

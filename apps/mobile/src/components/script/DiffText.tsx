@@ -1,0 +1,46 @@
+import type { Colors } from '@fanoos/design-tokens';
+import type { DiffSegment, Language } from '@fanoos/screenplay';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../../theme/theme';
+import { ScriptText } from './ScriptText';
+import type { TextHighlight } from './textRuns';
+
+interface DiffTextProps {
+  segments: readonly DiffSegment[];
+  lang: Language;
+  scale?: number;
+}
+
+function listHighlights(segments: readonly DiffSegment[], colors: Colors): TextHighlight[] {
+  const appearances = {
+    removed: { backgroundColor: colors.errorTint, color: colors.errorText, isStruckOut: true },
+    added: {
+      backgroundColor: colors.successTint,
+      color: colors.successText,
+      underlineColor: colors.successText,
+    },
+  };
+  const highlights: TextHighlight[] = [];
+  let start = 0;
+  for (const { kind, text } of segments) {
+    if (kind !== 'unchanged')
+      highlights.push({ start, end: start + text.length, ...appearances[kind] });
+    start += text.length;
+  }
+  return highlights;
+}
+
+/** Script text with its removed words struck out and its added words underlined. */
+export function DiffText({ segments, lang, scale }: DiffTextProps): ReactElement {
+  const { colors } = useTheme();
+  const text = segments.map(segment => segment.text).join('');
+  return (
+    <ScriptText
+      text={text}
+      lang={lang}
+      scale={scale}
+      highlights={listHighlights(segments, colors)}
+    />
+  );
+}
