@@ -1,6 +1,7 @@
 import account from './account.json';
 import capture from './capture.json';
 import common from './common.json';
+import device from './device.json';
 import editor from './editor.json';
 import exportStrings from './export.json';
 import foldable from './foldable.json';
@@ -18,6 +19,7 @@ export default {
   account,
   capture,
   common,
+  device,
   editor,
   export: exportStrings,
   foldable,
