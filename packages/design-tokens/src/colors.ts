@@ -22,11 +22,11 @@ const LIGHT_COLORS = {
   errorText: '#A94B4B',
   errorTint: '#A94B4B1A',
   backdrop: '#00000066',
-};
+} as const;
 
 export type ColorName = keyof typeof LIGHT_COLORS;
 
-export type Colors = Record<ColorName, string>;
+export type Colors = Record<ColorName, `#${string}`>;
 
 const DARK_COLORS: Colors = {
   screenBackground: '#0E0D10',

@@ -18,6 +18,7 @@ import type { AppStore } from '../stores/store';
 import { FONT_ASSETS } from '../theme/fontAssets';
 import { AppearanceProvider } from './AppearanceProvider';
 import { ErrorBoundary } from './ErrorBoundary';
+import { LinkHandler } from './LinkHandler';
 import { NavigationProvider } from './NavigationProvider';
 import { RootNavigator } from './RootNavigator';
 
@@ -57,6 +58,7 @@ export function App({ services, store, Shell = Fragment }: AppProps): ReactEleme
                       <ConfirmProvider>
                         <RootNavigator />
                         <ImportStatus />
+                        <LinkHandler />
                       </ConfirmProvider>
                     </NavigationProvider>
                   </ErrorBoundary>

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useInterfaceLanguage } from '../../hooks/useInterfaceLanguage';
 import type { ScriptSummary } from '../../services/scripts/scriptSummary';
+import { getContinueCaption } from '../../services/widget/widgetContent';
 import { createStyleHook } from '../../theme/theme';
 import { QUOTE_SCALE, ScriptQuote } from '../script/ScriptQuote';
 import { ScriptText } from '../script/ScriptText';
@@ -20,9 +22,9 @@ interface ContinueCardProps {
 
 export function ContinueCard({ summary, onPress }: ContinueCardProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['library', 'common']);
+  const { t } = useTranslation('library');
   const { title, scene, excerpt } = summary;
-  const sceneLabel = scene ? ` · ${t('common:sceneNumber', { number: scene.number })}` : '';
+  const caption = getContinueCaption(summary, useInterfaceLanguage());
   return (
     <RaisedPressable
       aria-label={t('continue.label', { title })}
@@ -31,7 +33,7 @@ export function ContinueCard({ summary, onPress }: ContinueCardProps): ReactElem
       onPress={onPress}
     >
       <AppText variant="metadata" color="accentText">
-        {t('continue.title') + sceneLabel}
+        {caption}
       </AppText>
       <View style={styles.titleRow}>
         <AppText variant="sheetTitle" numberOfLines={2} style={styles.title}>

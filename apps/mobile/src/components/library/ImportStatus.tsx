@@ -1,8 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { importDismissed, type ImportReport } from '../../stores/library/importSlice';
 import { lockImportedSceneNumbers } from '../../stores/library/importThunks';
 import { AppText } from '../ui/AppText';
@@ -17,7 +17,7 @@ import { ImportFailureSheet } from './ImportFailureSheet';
 function ImportReportSheet({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation('library');
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openEditor = useOpenEditor();
   const [locksNumbers, setLocksNumbers] = useState(false);
   const warningLines = report.warnings.map(
     ({ code, count }) => `• ${t(`import.warnings.${code}`)} (${count})`,
@@ -28,10 +28,9 @@ function ImportReportSheet({ report }: { report: ImportReport }): ReactElement {
     if (locksNumbers) await dispatch(lockImportedSceneNumbers(report.scriptId));
   };
 
-  const openEditor = async (): Promise<void> => {
+  const openImportedScript = async (): Promise<void> => {
     await closeReport();
-    navigation.dispatch(StackActions.popTo('Library'));
-    navigation.navigate('Editor', { scriptId: report.scriptId });
+    openEditor(report.scriptId);
   };
 
   return (
@@ -53,7 +52,7 @@ function ImportReportSheet({ report }: { report: ImportReport }): ReactElement {
           />
         </ListGroup>
       )}
-      <Button label={t('import.openScript')} onPress={openEditor} />
+      <Button label={t('import.openScript')} onPress={openImportedScript} />
     </Sheet>
   );
 }
