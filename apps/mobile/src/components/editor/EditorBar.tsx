@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useHasOwnKeys } from '../../hooks/usePosture';
 import { focusRequested } from '../../stores/editor/editorSlice';
 import { createStyleHook } from '../../theme/theme';
+import { KeyboardSwitch } from '../foldable/KeyboardSwitch';
 import { Chip } from '../ui/Chip';
 import { BarRow } from './BarRow';
 import { ElementTypeButtons } from './ElementTypeButtons';
@@ -23,7 +25,16 @@ function KeyboardBar(): ReactElement {
   return (
     <>
       {/* The key returns the strip to its first suggestion on each new element. */}
-      <BarRow key={elementId} leading={<LanguageSwitch />} trailing={<HistoryButtons />}>
+      <BarRow
+        key={elementId}
+        leading={<LanguageSwitch />}
+        trailing={
+          <>
+            <KeyboardSwitch />
+            <HistoryButtons />
+          </>
+        }
+      >
         {!hasSelectedText && <SuggestionChips />}
         <FormatButtons />
       </BarRow>
@@ -57,7 +68,9 @@ const BARS = {
 /** The controls of the current mode. They ride on the keyboard. */
 export function EditorBar(): ReactElement {
   const styles = useStyles();
-  const Bar = BARS[useAppSelector(state => state.editor.mode)];
+  const mode = useAppSelector(state => state.editor.mode);
+  const hasOwnKeys = useHasOwnKeys();
+  const Bar = BARS[hasOwnKeys && mode === 'reading' ? 'writing' : mode];
   return (
     <View role="toolbar" style={styles.bar}>
       <Bar />

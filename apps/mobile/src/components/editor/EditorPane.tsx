@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { fallbackNoticeDismissed } from '../../stores/editor/editorSlice';
+import { TabletopDeck } from '../foldable/TabletopDeck';
 import { Banner } from '../ui/Banner';
 import { SaveFailureBanner } from '../ui/SaveFailureBanner';
 import { Screen } from '../ui/Screen';
@@ -36,7 +37,9 @@ export function EditorPane(): ReactElement {
       <SaveFailureBanner style={styles.banner} />
       <FallbackNotice />
       <ElementList />
-      <EditorBar />
+      <TabletopDeck>
+        <EditorBar />
+      </TabletopDeck>
       <EditorSheets />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useHasOwnKeys } from '../../hooks/usePosture';
 import { getScriptFont } from '../../theme/scriptFonts';
 import { useTheme } from '../../theme/theme';
 import { ElementText } from '../script/ElementText';
@@ -47,6 +48,7 @@ export function ElementInput({ element, scale, highlights }: ElementInputProps):
   const { t } = useTranslation('editor');
   const { colors, scheme } = useTheme();
   const isFocused = useAppSelector(state => state.editor.focusedElementId === element.id);
+  const hasOwnKeys = useHasOwnKeys();
   const focusProps = useInputFocus(element, isFocused);
   const typingProps = useInputTyping(element);
   const isCovered = !isFocused && differsFromPlainText(element, highlights);
@@ -63,6 +65,7 @@ export function ElementInput({ element, scale, highlights }: ElementInputProps):
         scrollEnabled={false}
         submitBehavior="submit"
         disableFullscreenUI
+        showSoftInputOnFocus={!hasOwnKeys}
         autoCapitalize={getAutoCapitalize(element)}
         autoComplete="off"
         textBreakStrategy="simple"

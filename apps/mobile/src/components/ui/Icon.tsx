@@ -13,19 +13,26 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Overrides the mirroring that follows the interface direction. */
+  isMirrored?: boolean;
 }
 
 /** Decorative: the enclosing control carries the label. Arrows mirror with the interface. */
-export function Icon({ name, size = 20, color = 'primaryText' }: IconProps): ReactElement {
+export function Icon({
+  name,
+  size = 20,
+  color = 'primaryText',
+  isMirrored,
+}: IconProps): ReactElement {
   const { colors, direction } = useTheme();
-  const isMirrored = direction === 'rtl' && DIRECTIONAL_ICON_NAME.test(name);
+  const isFlipped = isMirrored ?? (direction === 'rtl' && DIRECTIONAL_ICON_NAME.test(name));
   return (
     <Ionicons
       aria-hidden
       name={name}
       size={size}
       color={colors[color]}
-      style={isMirrored && styles.mirrored}
+      style={isFlipped && styles.mirrored}
     />
   );
 }

@@ -15,10 +15,12 @@ import {
   type SetStateAction,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { usePosture } from '../../hooks/usePosture';
+import type { Posture } from '../../services/posture/posture';
 import { useTheme } from '../../theme/theme';
 
 const BLUR_INTENSITY = 14;
@@ -54,12 +56,21 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** On a half-opened foldable, an overlay stays on one side of the hinge. */
+function getRegion(posture: Posture): ViewStyle {
+  return {
+    width: posture.kind === 'book' ? posture.hingeStart : '100%',
+    height: posture.kind === 'tabletop' ? posture.hingeStart : '100%',
+  };
+}
+
 /** A modal layer over the whole app, open for as long as it is mounted. */
 export function Overlay({ onDismiss, isBackdropClear, children }: OverlayProps): ReactElement {
   const id = useId();
   const { ids, setIds } = useContext(OverlayStackContext);
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const posture = usePosture();
   useBackButton(onDismiss);
 
   useEffect(() => {
@@ -98,10 +109,13 @@ export function Overlay({ onDismiss, isBackdropClear, children }: OverlayProps):
             style={StyleSheet.absoluteFill}
           />
         )}
-        {children}
+        <View style={[styles.region, getRegion(posture)]}>{children}</View>
       </View>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  region: { position: 'absolute', top: 0, left: 0, pointerEvents: 'box-none' },
+});

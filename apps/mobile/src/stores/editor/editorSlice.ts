@@ -22,6 +22,8 @@ interface EditorState {
   clipboard: ElementClipboard | null;
   search: { query: string; matchesWholeWord: boolean };
   sheet: EditorSheet | null;
+  /** In tabletop posture, the writer chose the system keyboard over the on-screen keys. */
+  prefersSystemKeyboard: boolean;
   /** The stored script was damaged, and an earlier copy is open. */
   showsFallbackNotice: boolean;
 }
@@ -37,6 +39,7 @@ const initialState: EditorState = {
   clipboard: null,
   search: { query: '', matchesWholeWord: false },
   sheet: null,
+  prefersSystemKeyboard: false,
   showsFallbackNotice: false,
 };
 
@@ -108,6 +111,10 @@ export const editorSlice = createSlice({
     sheetClosed: state => {
       state.sheet = null;
     },
+    keyboardSwitched: state => {
+      state.prefersSystemKeyboard = !state.prefersSystemKeyboard;
+      requestFocus(state);
+    },
     fallbackNoticeDismissed: state => {
       state.showsFallbackNotice = false;
     },
@@ -117,6 +124,7 @@ export const editorSlice = createSlice({
       ...initialState,
       selection: { elementId: position.elementId, start: position.offset, end: position.offset },
       clipboard: state.clipboard && { ...state.clipboard, keepsIds: false },
+      prefersSystemKeyboard: state.prefersSystemKeyboard,
       showsFallbackNotice: isFallback,
     }));
     builder.addCase(documentChanged, (state, { payload }) => {
@@ -139,6 +147,7 @@ export const {
   inputFocused,
   jumpCompleted,
   jumpRequested,
+  keyboardSwitched,
   rangeElementTapped,
   readingStarted,
   searchChanged,

@@ -65,6 +65,19 @@ export function mergeAtCaret(): AppThunk {
   return runCommand((document, caret) => mergeWithPrevious(document, caret.elementId));
 }
 
+/** Deletes the selection, or else the code point before the caret, or else merges. */
+export function deleteBackward(): AppThunk {
+  return (dispatch, getState) => {
+    const selection = selectSelection(getState());
+    if (selection.end === 0) return dispatch(mergeAtCaret());
+    const precedingText = selectCaretElement(getState()).text.slice(0, selection.end);
+    const lastCodePoint = Array.from(precedingText.slice(-2)).at(-1) ?? '';
+    const start = Math.min(selection.start, selection.end - lastCodePoint.length);
+    dispatch(applyTyping(document => replaceTextRange(document, { ...selection, start }, '')));
+    dispatch(focusRequested());
+  };
+}
+
 export function reportBlur(elementId: string): AppThunk {
   return dispatch => {
     dispatch(inputBlurred(elementId));
