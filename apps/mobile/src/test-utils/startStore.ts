@@ -6,7 +6,7 @@ import { createObservable } from '../services/observable';
 import { addScript, loadLibrary } from '../stores/library/libraryThunks';
 import { openScript } from '../stores/openScript/openScriptThunks';
 import { createAppStore } from '../stores/store';
-import type { TestServices } from './createTestServices';
+import { createTestServices, type TestServices } from './createTestServices';
 
 export type TestScript = ScriptDocument | ScriptBundle;
 
@@ -38,4 +38,23 @@ export async function startStoreWithOpenScript(services: TestServices, script: T
   await store.dispatch(addScript(bundle));
   await store.dispatch(openScript(bundle.document.script.id));
   return store;
+}
+
+/**
+ * Runs `scenario` once for each storage operation that it makes after `armKill()`, killing the
+ * process at that operation, and once more without a kill. Returns what `inspect` finds after each
+ * restart.
+ */
+export async function killAtEachWrite(scenario, inspect) {
+  const findings = [];
+  for (let operationCount = 0; ; operationCount += 1) {
+    const services = createTestServices();
+    const armKill = () => (services.writeFaults.operationsUntilKill = operationCount);
+    await scenario(services, armKill).catch(error => {
+      if (!services.writeFaults.wasKilled) throw error;
+    });
+    killProcess(services);
+    findings.push(await inspect(await startStore(services), services));
+    if (!services.writeFaults.wasKilled) return findings;
+  }
 }

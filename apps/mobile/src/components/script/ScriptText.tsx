@@ -1,5 +1,5 @@
 import type { ColorName } from '@fanoos/design-tokens';
-import { getDirection, type EmphasisRange, type Language } from '@fanoos/screenplay';
+import { getDirection, isolateText, type EmphasisRange, type Language } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
@@ -63,10 +63,10 @@ export function ScriptText({
         {direction === 'rtl' && getRightToLeftPrefix(text)}
         {splitTextRuns(text, lang, emphasisRanges, highlights).map(run =>
           isPlainRun(run, lang) ? (
-            run.text
+            isolateText(run.text, direction)
           ) : (
             <Text key={run.start} style={getRunStyle(run, isBold)}>
-              {run.text}
+              {isolateText(run.text, direction)}
             </Text>
           ),
         )}

@@ -28,7 +28,8 @@ interface WritingSystemRange {
 }
 
 const WORD_PATTERNS: [WritingSystem, RegExp][] = [
-  ['latin', /\p{Script=Latin}[\p{Script=Latin}\p{M}]*/gu],
+  // A cue extension such as (V.O.) stays in one run, so that it can be isolated whole.
+  ['latin', /\([A-Za-z][A-Za-z .'’/]*\)|\p{Script=Latin}[\p{Script=Latin}\p{M}]*/gu],
   ['cyrillic', /\p{Script=Cyrillic}[\p{Script=Cyrillic}\p{M}]*/gu],
   ['arabic', /[\u0600-\u06FF\u0750-\u077F\uFB50-\uFDFF\uFE70-\uFEFC]+/gu],
   ['devanagari', /[\u0900-\u097F]+/gu],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { removeScriptPhotos } from '../photos/scriptPhotos';
 import type { ServiceContext } from '../services';
 import { getScriptDataKey, getScriptKey, getTombstoneKey, TOMBSTONES_KEY } from './recordKeys';
 import { removeRecoveryCopies } from './recoveryCopies';
@@ -10,7 +11,7 @@ const tombstoneSchema = z.object({ scriptId: z.string(), openInviteIds: z.array(
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 export function writeTombstone({ records }: ServiceContext, tombstone: Tombstone): Promise<void> {
-  return records.write(getTombstoneKey(tombstone.scriptId), null, tombstone);
+  return records.writeSummary(getTombstoneKey(tombstone.scriptId), tombstone);
 }
 
 export function removeTombstone({ records }: ServiceContext, scriptId: string): Promise<void> {
@@ -27,6 +28,7 @@ export async function removeScriptData(context: ServiceContext, scriptId: string
   await removeRecoveryCopies(context.files, scriptId);
   await context.records.remove(getScriptKey(scriptId));
   await context.records.remove(getScriptDataKey(scriptId));
+  await removeScriptPhotos(context.photoFiles, scriptId);
 }
 
 /** The tombstone stays for as long as it lists open invites. */
@@ -44,7 +46,7 @@ export async function deleteStoredScript(
   } catch {
     // Full storage refuses the tombstone, and deleting a script is how a user frees space.
     await removeScriptData(context, tombstone.scriptId);
-    await writeTombstone(context, tombstone);
+    if (tombstone.openInviteIds.length > 0) await writeTombstone(context, tombstone);
   }
   await finishDeletion(context, tombstone);
 }

@@ -59,6 +59,12 @@ export class RecordStore {
     return this.enqueue(() => this.writeRecord(key, body, summary));
   }
 
+  /** Stores a record that has a summary and no body, in one atomic write. */
+  writeSummary(key: string, summary: unknown): Promise<void> {
+    const pointerText = JSON.stringify(createPointer(0, [], summary));
+    return this.enqueue(() => this.storage.setItem(POINTER_PREFIX + key, pointerText));
+  }
+
   /** Reads, changes and writes a record as one operation. A failed read writes nothing. */
   update<Body>(
     key: string,
