@@ -15,10 +15,21 @@ import {
   type MutableObservable,
   type Observable,
 } from '../src/services/observable';
+import { observePosture } from '../src/services/posture/observePosture';
+import type { Posture } from '../src/services/posture/posture';
+import { devicePhotoFiles } from '../src/services/photos/photoFiles';
+import { devicePhotoPicker } from '../src/services/photos/photoPicker';
+import { devicePrinting } from '../src/services/printing';
 import type { Services } from '../src/services/services';
+import { deviceSharing } from '../src/services/sharing';
 import { deviceStorage } from '../src/services/storage/keyValueStorage';
 import { browserFilePicker } from './preview/browserFilePicker';
+import { createBrowserPhotoFiles } from './preview/browserPhotoFiles';
+import { browserPrinting } from './preview/browserPrinting';
+import { browserSharing } from './preview/browserSharing';
 import { createBrowserFiles, createBrowserStorage } from './preview/browserStorage';
+import { FakeBilling } from './services/FakeBilling';
+import { FakeWidget } from './services/FakeWidget';
 import { FaultyStorage } from './services/FaultyStorage';
 import { InMemoryClipboard } from './services/InMemoryClipboard';
 
@@ -26,7 +37,9 @@ export const IS_PREVIEW = Platform.OS === 'web';
 
 /** The services, with the switches that the dev controls operate. */
 export interface DevServices extends Services {
+  billing: FakeBilling;
   connectivity: MutableObservable<Connectivity>;
+  posture: MutableObservable<Posture>;
   storage: FaultyStorage;
 }
 
@@ -40,6 +53,7 @@ function createOverride<Value>(source: Observable<Value>): MutableObservable<Val
 /** Takes the real service wherever it runs, and a stand-in elsewhere. */
 export function createDevServices(): DevServices {
   return {
+    billing: new FakeBilling(systemClock),
     clipboard: IS_PREVIEW ? new InMemoryClipboard() : deviceClipboard,
     clock: systemClock,
     connectivity: createOverride(observeConnectivity()),
@@ -50,6 +64,13 @@ export function createDevServices(): DevServices {
     lifecycle: observeLifecycle(),
     links: deviceLinks,
     locale: deviceLocale,
+    photoFiles: IS_PREVIEW ? createBrowserPhotoFiles() : devicePhotoFiles,
+    photoPicker: devicePhotoPicker,
+    posture: createOverride(observePosture()),
+    printing: IS_PREVIEW ? browserPrinting : devicePrinting,
+    sharing: IS_PREVIEW ? browserSharing : deviceSharing,
     storage: new FaultyStorage(IS_PREVIEW ? createBrowserStorage() : deviceStorage),
+    // The widget library throws in Expo Go.
+    widget: new FakeWidget(),
   };
 }

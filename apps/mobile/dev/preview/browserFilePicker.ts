@@ -12,4 +12,7 @@ export const browserFilePicker: FilePickerService = {
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     };
   },
+  openFile: url => {
+    throw new Error(`a browser cannot read the local file "${url}"`);
+  },
 };

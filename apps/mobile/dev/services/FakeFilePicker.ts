@@ -12,4 +12,9 @@ export class FakeFilePicker implements FilePickerService {
   async pickFile(): Promise<ExternalFile | null> {
     return this.nextFile;
   }
+
+  openFile(url: string): ExternalFile {
+    if (!this.nextFile) throw new Error(`no file exists at "${url}"`);
+    return this.nextFile;
+  }
 }

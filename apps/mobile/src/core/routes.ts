@@ -2,6 +2,10 @@
 export type RootStackParamList = {
   Library: undefined;
   Editor: { scriptId: string; startsWriting?: boolean };
+  Export: undefined;
+  Preview: undefined;
+  PageSetup: undefined;
+  Pro: { closesOnUnlock: boolean } | undefined;
 };
 
 declare global {

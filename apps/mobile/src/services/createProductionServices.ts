@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { renderDraftWidget } from '../components/widget/renderDraftWidget';
+import { unavailableBilling } from './billing';
 import { deviceClipboard } from './clipboard';
 import { systemClock } from './clock';
 import { observeConnectivity } from './connectivity';
@@ -9,11 +11,18 @@ import { deviceHaptics } from './haptics';
 import { observeLifecycle } from './lifecycle';
 import { deviceLinks } from './links';
 import { deviceLocale } from './locale';
+import { devicePhotoFiles } from './photos/photoFiles';
+import { devicePhotoPicker } from './photos/photoPicker';
+import { observePosture } from './posture/observePosture';
+import { devicePrinting } from './printing';
 import type { Services } from './services';
+import { deviceSharing } from './sharing';
 import { deviceStorage } from './storage/keyValueStorage';
+import { createDeviceWidget } from './widget/deviceWidget';
 
 export function createProductionServices(): Services {
   return {
+    billing: unavailableBilling,
     clipboard: deviceClipboard,
     clock: systemClock,
     connectivity: observeConnectivity(),
@@ -24,6 +33,12 @@ export function createProductionServices(): Services {
     lifecycle: observeLifecycle(),
     links: deviceLinks,
     locale: deviceLocale,
+    photoFiles: devicePhotoFiles,
+    photoPicker: devicePhotoPicker,
+    posture: observePosture(),
+    printing: devicePrinting,
+    sharing: deviceSharing,
     storage: deviceStorage,
+    widget: createDeviceWidget(renderDraftWidget),
   };
 }

@@ -1,3 +1,4 @@
+import type { BillingService } from './billing';
 import type { ClipboardService } from './clipboard';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -8,11 +9,18 @@ import type { LifecycleState } from './lifecycle';
 import type { LinkService } from './links';
 import type { LocaleService } from './locale';
 import type { Observable } from './observable';
+import type { PostureService } from './posture/posture';
+import type { PhotoFileService } from './photos/photoFiles';
+import type { PhotoPickerService } from './photos/photoPicker';
+import type { PrintService } from './printing';
+import type { SharingService } from './sharing';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 import type { RecordStore } from './storage/RecordStore';
+import type { WidgetService } from './widget/widget';
 
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
 export interface Services {
+  billing: BillingService;
   clipboard: ClipboardService;
   clock: Clock;
   connectivity: Observable<Connectivity>;
@@ -24,7 +32,13 @@ export interface Services {
   lifecycle: Observable<LifecycleState>;
   links: LinkService;
   locale: LocaleService;
+  photoFiles: PhotoFileService;
+  photoPicker: PhotoPickerService;
+  posture: PostureService;
+  printing: PrintService;
+  sharing: SharingService;
   storage: KeyValueStorage;
+  widget: WidgetService;
 }
 
 /** The services, with the one record store that serializes all access to `storage`. */

@@ -1,8 +1,12 @@
+import { startOpenedFileListener } from './library/openedFileListener';
 import { startAnalysisListener } from './openScript/analysisListener';
 import { startSaveListeners } from './saving/saveListeners';
 import type { ListenerSetup } from './store';
+import { startWidgetListener } from './widget/widgetListener';
 
 export function startListeners(setup: ListenerSetup): void {
   startAnalysisListener(setup);
+  startOpenedFileListener(setup);
   startSaveListeners(setup);
+  startWidgetListener(setup);
 }

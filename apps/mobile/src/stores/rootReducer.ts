@@ -4,6 +4,7 @@ import { editorSlice } from './editor/editorSlice';
 import { importSlice } from './library/importSlice';
 import { librarySlice } from './library/librarySlice';
 import { openScriptReducer } from './openScript/openScriptReducer';
+import { proSlice } from './pro/proSlice';
 import { saveStatusSlice } from './saving/saveStatusSlice';
 import { settingsSlice } from './settings/settingsSlice';
 
@@ -12,6 +13,7 @@ export const rootReducer = combineReducers({
   fileImport: importSlice.reducer,
   library: librarySlice.reducer,
   openScript: openScriptReducer,
+  pro: proSlice.reducer,
   saveStatus: saveStatusSlice.reducer,
   settings: settingsSlice.reducer,
 });

@@ -12,6 +12,8 @@ export { coversEmphasisRange, normalizeEmphasisRanges } from './emphasisRanges';
 export * from './enter';
 export * from './formatting';
 export { insertText, replaceTextRange } from './insertion';
+export * from './languageSettings';
+export * from './insertPassage';
 export * from './moveScene';
 export * from './nameIndex';
 export * from './positions';

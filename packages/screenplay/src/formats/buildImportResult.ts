@@ -5,12 +5,12 @@ import type { Script, TitlePage } from '../document/script';
 import type { Scene } from '../document/scriptDocument';
 import { assignLockedNumbers } from '../editing/sceneNumbers';
 import { toComparisonKey } from '../languages/comparisonKey';
+import { inferLanguageSettings, inferParagraphLanguage } from '../languages/paragraphLanguage';
 import { getTerm } from '../languages/terms';
 import { omitZeroCounts } from './codeCounts';
 import { splitFileName } from './fileNames';
 import { assertElementLimits, truncateTitle } from './importLimits';
 import type { ImportOptions, ImportResult } from './importResult';
-import { inferLanguageSettings, inferParagraphLanguage } from './paragraphLanguage';
 import type { ParsedParagraph, ParsedScript } from './parsedScript';
 
 const EMPTY_PARAGRAPH: ParsedParagraph = { type: 'heading', text: '' };

@@ -1,6 +1,6 @@
 import type { ScriptDocument } from '../document/scriptDocument';
+import { inferParagraphLanguage } from '../languages/paragraphLanguage';
 import type { CodeCount } from './codeCounts';
-import { inferParagraphLanguage } from './paragraphLanguage';
 
 /** Names content of the script that the exported file does not hold. */
 export type ExportLossCode =

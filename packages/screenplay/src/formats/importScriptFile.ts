@@ -28,6 +28,13 @@ function decodeUtf8(bytes: Uint8Array): string {
   }
 }
 
+/** Android hands some files over under a bare id, with no extension. */
+function inferFormat(text: string): (typeof SCRIPT_FILE_EXTENSIONS)[number] {
+  const firstCharacter = text.trimStart().charAt(0);
+  if (firstCharacter === '<') return 'fdx';
+  return firstCharacter === '{' ? 'lantern' : 'fountain';
+}
+
 function importLantern(text: string, options: ImportOptions): ImportedFile {
   const { document, productionData } = parseLantern(text);
   assertElementLimits(document.elements);
@@ -45,8 +52,8 @@ function importLantern(text: string, options: ImportOptions): ImportedFile {
 /** Reads a file as a new script, in the format that its extension names. Throws `ImportError`. */
 export function importScriptFile(bytes: Uint8Array, options: ImportOptions): ImportedFile {
   const { extension } = splitFileName(options.fileName);
-  const format = SCRIPT_FILE_EXTENSIONS.find(candidate => candidate === extension);
-  if (!format) {
+  const namedFormat = SCRIPT_FILE_EXTENSIONS.find(candidate => candidate === extension);
+  if (!namedFormat && extension !== '') {
     throw new ImportError(
       'unsupportedFormat',
       `extension "${extension}" is not one of ${SCRIPT_FILE_EXTENSIONS.join(', ')}`,
@@ -57,6 +64,7 @@ export function importScriptFile(bytes: Uint8Array, options: ImportOptions): Imp
   if (text.includes('\0'))
     throw new ImportError('invalidEncoding', 'file has NUL bytes, so its encoding is not UTF-8');
   if (text.trim() === '') throw new ImportError('emptyFile', 'file is empty');
+  const format = namedFormat ?? inferFormat(text);
   if (format === 'lantern') return importLantern(text, options);
   const result = format === 'fdx' ? parseFdx(text, options) : parseFountain(text, options);
   return { ...result, productionData: EMPTY_PRODUCTION_DATA, sourceScriptId: null };

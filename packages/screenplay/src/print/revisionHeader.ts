@@ -8,8 +8,8 @@ const REVISION_NAMES: Record<Language, { template: string; colors: string }> = {
     colors: 'White Blue Pink Yellow Green Goldenrod Buff Salmon Cherry',
   },
   ar: {
-    template: 'المراجعة %',
-    colors: 'البيضاء الزرقاء الوردية الصفراء الخضراء الذهبية البيج السلمونية الكرزية',
+    template: 'التنقيح %',
+    colors: 'الأبيض الأزرق الوردي الأصفر الأخضر الذهبي البيج السلموني الكرزي',
   },
   ru: {
     template: '% редакция',

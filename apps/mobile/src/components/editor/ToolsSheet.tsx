@@ -1,10 +1,14 @@
 import { RADII, SPACING } from '@fanoos/design-tokens';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/theme';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
 import { useEditorTools } from './useEditorTools';
@@ -12,6 +16,8 @@ import { useEditorTools } from './useEditorTools';
 const TILE_SIZE = 56;
 
 export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['export']);
+  const navigation = useNavigation();
   const styles = useStyles();
   const tools = useEditorTools();
   return (
@@ -40,6 +46,16 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
           </Touchable>
         ))}
       </View>
+      <ListGroup>
+        <ListRow
+          icon="document-outline"
+          title={t('export:setup.title')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('PageSetup');
+          }}
+        />
+      </ListGroup>
     </Sheet>
   );
 }

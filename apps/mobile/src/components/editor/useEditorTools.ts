@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -15,7 +16,8 @@ export interface EditorTool {
 
 /** The tools in the order that the tools sheet and a tablet's header show them. */
 export function useEditorTools(): EditorTool[] {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'export']);
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
   const startSelecting = (): void => {
@@ -32,5 +34,16 @@ export function useEditorTools(): EditorTool[] {
     },
     { icon: 'checkbox-outline', label: t('tools.select'), open: startSelecting },
     { icon: 'text-outline', label: t('tools.format'), open: () => dispatch(sheetOpened('format')) },
+    {
+      icon: 'eye-outline',
+      label: t('export:preview.title'),
+      open: () => navigation.navigate('Preview'),
+    },
+    {
+      icon: 'share-outline',
+      label: t('export:title'),
+      isPrimary: true,
+      open: () => navigation.navigate('Export'),
+    },
   ];
 }

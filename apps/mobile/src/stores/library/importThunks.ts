@@ -39,7 +39,7 @@ function storeImportedFile(imported: ImportedFile, fileName: string): AppThunk<P
     const { document, productionData, warnings, hasSequentialSceneNumbers } = imported;
     dispatch(importProgressed({ status: 'saving', fileName }));
     try {
-      await dispatch(addScript({ document, productionData }));
+      await dispatch(addScript({ document, productionData }, imported.sourceScriptId));
       const { id: scriptId, title } = document.script;
       const report = { scriptId, title, warnings, offersLock: hasSequentialSceneNumbers };
       dispatch(importProgressed({ status: 'done', report }));
@@ -65,6 +65,16 @@ export function pickAndImportFile(): AppThunk<Promise<void>> {
     try {
       const file = await filePicker.pickFile();
       if (file) await dispatch(importFile(file));
+    } catch (error) {
+      dispatch(reportReadFailure(error));
+    }
+  };
+}
+
+export function importFileAtUrl(url: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { filePicker }) => {
+    try {
+      await dispatch(importFile(filePicker.openFile(url)));
     } catch (error) {
       dispatch(reportReadFailure(error));
     }

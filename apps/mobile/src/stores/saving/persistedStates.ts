@@ -1,4 +1,5 @@
+import { persistedEntitlement } from '../pro/proSlice';
 import { persistedSettings } from '../settings/settingsSlice';
 import type { PersistedState } from './persistedState';
 
-export const PERSISTED_STATES: PersistedState[] = [persistedSettings];
+export const PERSISTED_STATES: PersistedState[] = [persistedEntitlement, persistedSettings];

@@ -47,6 +47,12 @@ describe.each(['fdx', 'fountain'] as const)('a .%s file as people save it', exte
   });
 });
 
+describe.each(Object.entries(CONTENTS))('a .%s file with no extension', (extension, content) => {
+  it('is recognised by its content', () => {
+    expect(importFile('1042', content)).toEqual(importFile(`1042.${extension}`, content));
+  });
+});
+
 describe('a file that cannot be read', () => {
   it.each([
     ['unsupportedFormat', 'Draft.pdf', '%PDF'],

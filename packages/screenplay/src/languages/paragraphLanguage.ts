@@ -1,8 +1,8 @@
 import type { ScriptElement } from '../document/element';
-import { parseCue } from '../languages/cue';
-import { getDefaultLanguage, type LanguageSettings } from '../languages/defaultLanguage';
-import { inferElementLanguage, inferScriptLanguage } from '../languages/inference';
-import type { Language } from '../languages/language';
+import { parseCue } from './cue';
+import { getDefaultLanguage, type LanguageSettings } from './defaultLanguage';
+import { inferElementLanguage, inferScriptLanguage } from './inference';
+import type { Language } from './language';
 
 type Paragraph = Pick<ScriptElement, 'type' | 'text'>;
 
