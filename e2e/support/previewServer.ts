@@ -14,7 +14,7 @@ export const PREVIEW_SERVER = {
   cwd: path.join(ROOT_DIRECTORY, 'apps/mobile/dev'),
   command: [
     `npx expo export --platform web --output-dir ${EXPORT_DIRECTORY}`,
-    `npx vite preview --outDir ${EXPORT_DIRECTORY} --host 127.0.0.1 --port ${PREVIEW_PORT} --strictPort`,
+    `npx sirv ${EXPORT_DIRECTORY} --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
   ].join(' && '),
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   url: `http://127.0.0.1:${PREVIEW_PORT}`,
