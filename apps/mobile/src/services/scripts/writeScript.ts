@@ -1,5 +1,6 @@
 import { paginateScript, type ScriptBundle } from '@fanoos/screenplay';
 
+import { copyScriptPhotos } from '../photos/scriptPhotos';
 import type { ServiceContext } from '../services';
 import { removeScriptData, removeTombstone, writeTombstone } from './deleteScript';
 import { getProductionDataKey, getScriptKey } from './recordKeys';
@@ -19,15 +20,17 @@ export async function writeScript(
 
 /**
  * Stores a script under an unused id, whole or not at all: a tombstone stands until the last
- * write, so start-up removes whatever a kill left behind.
+ * write, so start-up removes whatever a kill left behind. Photos are copied from `sourceScriptId`.
  */
 export async function writeNewScript(
   context: ServiceContext,
   bundle: ScriptBundle,
+  sourceScriptId: string | null = null,
 ): Promise<ScriptSummary> {
   const scriptId = bundle.document.script.id;
   await writeTombstone(context, { scriptId, openInviteIds: [] });
   try {
+    if (sourceScriptId) await copyScriptPhotos(context.photoFiles, sourceScriptId, bundle.document);
     const summary = await writeScript(context, bundle);
     await writeRecoveryCopy(context.files, bundle);
     await removeTombstone(context, scriptId);

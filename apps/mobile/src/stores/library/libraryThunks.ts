@@ -49,9 +49,12 @@ export function loadLibrary(): AppThunk<Promise<void>> {
 }
 
 /** Adds a script with an unused id to the Library. Rejects, leaving nothing, when storage fails. */
-export function addScript(bundle: ScriptBundle): AppThunk<Promise<void>> {
+export function addScript(
+  bundle: ScriptBundle,
+  sourceScriptId: string | null = null,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
-    dispatch(summarySaved(await writeNewScript(context, bundle)));
+    dispatch(summarySaved(await writeNewScript(context, bundle, sourceScriptId)));
   };
 }
 
@@ -93,7 +96,7 @@ export function duplicateScript(scriptId: string): AppThunk<Promise<void>> {
       createdAt: now,
       updatedAt: now,
     };
-    await dispatch(addScript({ ...source, document: { ...source.document, script } }));
+    await dispatch(addScript({ ...source, document: { ...source.document, script } }, scriptId));
   };
 }
 
