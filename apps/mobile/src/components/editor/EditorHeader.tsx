@@ -1,4 +1,5 @@
 import { SIZES, SPACING } from '@fanoos/design-tokens';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { sheetOpened } from '../../stores/editor/editorSlice';
 import { selectScript } from '../../stores/openScript/openScriptSelectors';
 import { createStyleHook } from '../../theme/theme';
+import { ReviewNotesButton } from '../review/ReviewNotesButton';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { BackButton } from '../ui/ScreenHeader';
@@ -24,8 +26,9 @@ function chooseHeaderTools(tools: EditorTool[], headerWidth: number): EditorTool
 
 export function EditorHeader(): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'scenes']);
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const title = useAppSelector(state => selectScript(state).title);
   const isTablet = useIsTablet();
   const [width, setWidth] = useState(0);
@@ -48,6 +51,12 @@ export function EditorHeader(): ReactElement {
       {headerTools.map(tool => (
         <IconButton key={tool.icon} icon={tool.icon} label={tool.label} onPress={tool.open} />
       ))}
+      <IconButton
+        icon="list-outline"
+        label={t('scenes:title')}
+        onPress={() => navigation.navigate('SceneNavigator')}
+      />
+      <ReviewNotesButton />
       <IconButton
         icon="ellipsis-horizontal"
         label={t('tools.title')}

@@ -5,21 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/theme';
+import { useSceneNumberLock } from '../scenes/useSceneNumberLock';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { ToggleRow } from '../ui/ToggleRow';
 import { Touchable } from '../ui/Touchable';
 import { useEditorTools } from './useEditorTools';
 
 const TILE_SIZE = 56;
 
 export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['export']);
+  const { t } = useTranslation(['export', 'scenes']);
   const navigation = useNavigation();
   const styles = useStyles();
   const tools = useEditorTools();
+  const { isLocked, toggleLock } = useSceneNumberLock();
   return (
     <Sheet onClose={onClose}>
       <View style={styles.grid}>
@@ -54,6 +57,20 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
             onClose();
             navigation.navigate('PageSetup');
           }}
+        />
+        <ListRow
+          icon="person-outline"
+          title={t('scenes:rename.action')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Characters');
+          }}
+        />
+        <ToggleRow
+          icon="lock-closed-outline"
+          title={t('scenes:lock.action')}
+          isOn={isLocked}
+          onChange={toggleLock}
         />
       </ListGroup>
     </Sheet>

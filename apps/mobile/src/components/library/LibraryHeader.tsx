@@ -1,4 +1,5 @@
 import { SIZES, SPACING } from '@fanoos/design-tokens';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,24 +13,27 @@ import { SearchField } from '../ui/SearchField';
 interface LibraryHeaderProps {
   /** Null while the search field is closed. */
   query: string | null;
+  searchLabel: string;
   onChangeQuery: (query: string | null) => void;
   hasActions: boolean;
 }
 
 export function LibraryHeader({
   query,
+  searchLabel,
   onChangeQuery,
   hasActions,
 }: LibraryHeaderProps): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'settings']);
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
 
   if (query !== null) {
     return (
       <View style={styles.header}>
         <SearchField
           autoFocus
-          label={t('search.field')}
+          label={searchLabel}
           value={query}
           onChangeText={onChangeQuery}
           style={styles.fill}
@@ -62,6 +66,11 @@ export function LibraryHeader({
             icon="folder-open-outline"
             label={t('import.openFile')}
             onPress={() => dispatch(pickAndImportFile())}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings:title')}
+            onPress={() => navigation.navigate('Settings')}
           />
         </>
       )}

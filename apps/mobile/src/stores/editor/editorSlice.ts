@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { documentChanged, scriptOpened } from '../openScript/openScriptActions';
 
-export type EditorSheet = 'tools' | 'format' | 'language';
+export type EditorSheet = 'tools' | 'captures' | 'format' | 'language' | 'polish' | 'reviewNote';
 
 interface EditorState {
   /** "writing" lasts for as long as one of the script's inputs has the focus. */

@@ -1,5 +1,12 @@
+import { PERSISTED_CAPTURE_STATES } from '../capture/capturesSlice';
 import { persistedEntitlement } from '../pro/proSlice';
+import { persistedReviews } from '../review/reviewSlice';
 import { persistedSettings } from '../settings/settingsSlice';
 import type { PersistedState } from './persistedState';
 
-export const PERSISTED_STATES: PersistedState[] = [persistedEntitlement, persistedSettings];
+export const PERSISTED_STATES: PersistedState[] = [
+  ...PERSISTED_CAPTURE_STATES,
+  persistedEntitlement,
+  persistedReviews,
+  persistedSettings,
+];

@@ -1,0 +1,85 @@
+import { SPACING } from '@fanoos/design-tokens';
+import { toComparisonKey } from '@fanoos/screenplay';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useNow } from '../../hooks/useNow';
+import { selectInboxCaptures } from '../../stores/capture/captureSelectors';
+import { captureDeleted, type Capture } from '../../stores/capture/capturesSlice';
+import { EmptyState } from '../ui/EmptyState';
+import { CaptureRow } from './CaptureRow';
+import { EditCaptureSheet } from './EditCaptureSheet';
+
+interface CaptureInboxProps {
+  query: string;
+  /** Scrolls with the rows. */
+  header: ReactElement;
+}
+
+export function CaptureInbox({ query, header }: CaptureInboxProps): ReactElement {
+  const { t } = useTranslation(['capture', 'common']);
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const now = useNow();
+  const [editedCapture, setEditedCapture] = useState<Capture | null>(null);
+  const queryKey = toComparisonKey(query);
+  const captures = useAppSelector(selectInboxCaptures).filter(
+    capture => queryKey === '' || toComparisonKey(capture.text).includes(queryKey),
+  );
+
+  const requestDelete = async ({ id }: Capture): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('delete.title'),
+      message: t('delete.message'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) dispatch(captureDeleted(id));
+  };
+
+  return (
+    <>
+      <FlashList
+        data={captures}
+        keyExtractor={capture => capture.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          queryKey === '' ? (
+            <EmptyState
+              icon="flash-outline"
+              title={t('inbox.emptyTitle')}
+              message={t('inbox.emptyMessage')}
+            />
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title={t('search.emptyTitle')}
+              message={t('search.emptyMessage')}
+            />
+          )
+        }
+        renderItem={({ item: capture }) => (
+          <View style={styles.cell}>
+            <CaptureRow
+              capture={capture}
+              now={now}
+              onEdit={() => setEditedCapture(capture)}
+              onDelete={() => requestDelete(capture)}
+            />
+          </View>
+        )}
+      />
+      {editedCapture && (
+        <EditCaptureSheet capture={editedCapture} onClose={() => setEditedCapture(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { paddingHorizontal: SPACING.lg, paddingBottom: 10 } });

@@ -1,0 +1,54 @@
+import { RADII, SPACING } from '@fanoos/design-tokens';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/theme';
+
+interface GroupedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  items: readonly Item[];
+  renderRow: (item: Item, index: number) => ReactElement;
+}
+
+/** A virtualized list that looks like a `ListGroup`, inside the screen gutter. */
+export function GroupedList<Item>({
+  items,
+  renderRow,
+  ...listProps
+}: GroupedListProps<Item>): ReactElement {
+  const styles = useStyles();
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.cell,
+            index === 0 && styles.firstCell,
+            index === items.length - 1 && styles.lastCell,
+          ]}
+        >
+          {renderRow(item, index)}
+        </View>
+      )}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  cell: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.cardBackground,
+  },
+  firstCell: { borderTopWidth: 1, borderTopStartRadius: RADII.row, borderTopEndRadius: RADII.row },
+  lastCell: { borderBottomStartRadius: RADII.row, borderBottomEndRadius: RADII.row },
+}));

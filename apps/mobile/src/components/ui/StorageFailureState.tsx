@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StorageFailure } from '../../services/storage/storageErrors';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface StorageFailureStateProps {
+  title: string;
+  failure: StorageFailure;
+  onRetry: () => void;
+}
+
+/** Fills a screen whose data could not be read. */
+export function StorageFailureState({
+  title,
+  failure,
+  onRetry,
+}: StorageFailureStateProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      title={title}
+      message={t(`storage.${failure}`)}
+    >
+      <Button label={t('actions.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+
+import { buildAction, buildDocument, buildHeading, buildTransition } from '../../test-utils';
+import { insertPassage } from '../insertPassage';
+import { createId } from './editingTestUtils';
+
+function insertInto(element, offset, text) {
+  return insertPassage(buildDocument([element]), { elementId: element.id, offset }, text, createId)
+    .document.elements;
+}
+
+it('inserts at the caret in action', () => {
+  expect(insertInto(buildAction({ text: 'He runs.' }), 2, ' never')).toMatchObject([
+    { text: 'He never runs.' },
+  ]);
+});
+
+it.each([buildHeading(), buildTransition()])('adds an action after a $type', element => {
+  expect(insertInto(element, 2, 'Rain.')).toMatchObject([
+    element,
+    { type: 'action', text: 'Rain.' },
+  ]);
+});
+
+it('gives an empty element the language of the passage', () => {
+  expect(insertInto(buildAction({ text: '' }), 0, 'مطر خفيف.')).toMatchObject([{ lang: 'ar' }]);
+});
