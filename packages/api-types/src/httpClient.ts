@@ -2,7 +2,7 @@ import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
 import type { ErrorCode, ErrorResponse } from './schema';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The server's error codes, and `unreachable` for a request that timed out or got no response. */
 export type ApiErrorCode = ErrorCode | 'unreachable';

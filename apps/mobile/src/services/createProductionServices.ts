@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { renderDraftWidget } from '../components/widget/renderDraftWidget';
+import { createProductionApi } from './api/httpApi';
 import { unavailableBilling } from './billing';
 import { deviceClipboard } from './clipboard';
 import { systemClock } from './clock';
@@ -15,6 +16,7 @@ import { devicePhotoFiles } from './photos/photoFiles';
 import { devicePhotoPicker } from './photos/photoPicker';
 import { observePosture } from './posture/observePosture';
 import { devicePrinting } from './printing';
+import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { deviceStorage } from './storage/keyValueStorage';
@@ -22,6 +24,7 @@ import { createDeviceWidget } from './widget/deviceWidget';
 
 export function createProductionServices(): Services {
   return {
+    api: createProductionApi(process.env.EXPO_PUBLIC_API_URL),
     billing: unavailableBilling,
     clipboard: deviceClipboard,
     clock: systemClock,
@@ -37,6 +40,7 @@ export function createProductionServices(): Services {
     photoPicker: devicePhotoPicker,
     posture: observePosture(),
     printing: devicePrinting,
+    secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
     storage: deviceStorage,
     widget: createDeviceWidget(renderDraftWidget),

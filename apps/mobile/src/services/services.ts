@@ -1,3 +1,4 @@
+import type { ApiService } from './api/apiService';
 import type { BillingService } from './billing';
 import type { ClipboardService } from './clipboard';
 import type { Clock } from './clock';
@@ -13,6 +14,7 @@ import type { PostureService } from './posture/posture';
 import type { PhotoFileService } from './photos/photoFiles';
 import type { PhotoPickerService } from './photos/photoPicker';
 import type { PrintService } from './printing';
+import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 import type { RecordStore } from './storage/RecordStore';
@@ -20,6 +22,8 @@ import type { WidgetService } from './widget/widget';
 
 /** Everything that the app needs from outside JavaScript. An entry point supplies it. */
 export interface Services {
+  /** Null in a build that has no server. */
+  api: ApiService | null;
   billing: BillingService;
   clipboard: ClipboardService;
   clock: Clock;
@@ -36,6 +40,7 @@ export interface Services {
   photoPicker: PhotoPickerService;
   posture: PostureService;
   printing: PrintService;
+  secureStorage: SecureStorage;
   sharing: SharingService;
   storage: KeyValueStorage;
   widget: WidgetService;

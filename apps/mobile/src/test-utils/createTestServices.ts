@@ -7,9 +7,11 @@ import { FakePhotoPicker } from '../../dev/services/FakePhotoPicker';
 import { FakePrinting } from '../../dev/services/FakePrinting';
 import { FakeSharing } from '../../dev/services/FakeSharing';
 import { FakeWidget } from '../../dev/services/FakeWidget';
+import { InMemoryApi } from '../../dev/services/InMemoryApi';
 import { InMemoryClipboard } from '../../dev/services/InMemoryClipboard';
 import { InMemoryFiles } from '../../dev/services/InMemoryFiles';
 import { InMemoryPhotoFiles } from '../../dev/services/InMemoryPhotoFiles';
+import { InMemorySecureStorage } from '../../dev/services/InMemorySecureStorage';
 import { InMemoryStorage } from '../../dev/services/InMemoryStorage';
 import { WriteFaults } from '../../dev/services/WriteFaults';
 import { systemClock } from '../services/clock';
@@ -23,6 +25,7 @@ export function createTestServices() {
   const writeFaults = new WriteFaults();
   return {
     writeFaults,
+    api: new InMemoryApi(createIdSequence(7)),
     billing: new FakeBilling(systemClock),
     clipboard: new InMemoryClipboard(),
     clock: systemClock,
@@ -38,6 +41,7 @@ export function createTestServices() {
     photoPicker: new FakePhotoPicker(),
     posture: createObservable<Posture>({ kind: 'flat' }),
     printing: new FakePrinting(),
+    secureStorage: new InMemorySecureStorage(),
     sharing: new FakeSharing(),
     storage: new InMemoryStorage(writeFaults),
     widget: new FakeWidget(),

@@ -24,6 +24,7 @@ export function killProcess(services: TestServices) {
   services.connectivity = createObservable(services.connectivity.getValue());
   services.lifecycle = createObservable<LifecycleState>('foreground');
   services.links = new FakeLinks();
+  services.api.dropConnections();
 }
 
 export function toBundle(script: TestScript): ScriptBundle {

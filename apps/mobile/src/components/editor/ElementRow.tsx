@@ -18,6 +18,7 @@ import {
   selectSceneNumber,
 } from '../../stores/openScript/openScriptSelectors';
 import { useTheme } from '../../theme/theme';
+import { NotePin } from '../review/NotePin';
 import { ElementFrame } from '../script/ElementFrame';
 import type { ScriptGeometry } from '../script/scriptGeometry';
 import type { TextHighlight } from '../script/textRuns';
@@ -90,6 +91,7 @@ export const ElementRow = memo(function ElementRow({
           sceneNumber={row.sceneNumber}
           pageBreaks={pageBreaks}
           starColor={row.starColor}
+          marginContent={<NotePin elementId={elementId} direction={geometry.direction} />}
           isHighlighted={row.isInRange || row.isHighlighted}
         >
           <ElementInput element={element} scale={geometry.scale} highlights={highlights} />

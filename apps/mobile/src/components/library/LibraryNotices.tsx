@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { restoreNoticeDismissed } from '../../stores/library/librarySlice';
 import { loadLibrary } from '../../stores/library/libraryThunks';
+import { PendingClosureBanner } from '../review/PendingClosureBanner';
 import { Banner } from '../ui/Banner';
 import { SaveFailureBanner } from '../ui/SaveFailureBanner';
 
@@ -15,6 +16,7 @@ export function LibraryNotices(): ReactElement {
   return (
     <>
       <SaveFailureBanner />
+      <PendingClosureBanner />
       {restoredCount > 0 && (
         <Banner
           icon="shield-checkmark-outline"

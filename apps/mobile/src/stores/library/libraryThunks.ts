@@ -16,6 +16,7 @@ import { showToast } from '../../services/toast';
 import { editScript } from '../openScript/editThunks';
 import { getScriptSnapshot, selectScript } from '../openScript/openScriptSelectors';
 import { openScript, saveWithRecoveryCopy, type OpenFailure } from '../openScript/openScriptThunks';
+import { selectOpenInviteIds } from '../review/inviteSelectors';
 import type { AppThunk } from '../store';
 import {
   libraryLoaded,
@@ -102,9 +103,10 @@ export function duplicateScript(scriptId: string): AppThunk<Promise<void>> {
 
 export function deleteScript(scriptId: string): AppThunk<Promise<void>> {
   // A save that overlapped the deletion would write the script again.
-  return (dispatch, _getState, context) =>
+  return (dispatch, getState, context) =>
     context.autosaver.runExclusively(async () => {
-      await deleteStoredScript(context, { scriptId, openInviteIds: [] });
+      const openInviteIds = selectOpenInviteIds(getState(), scriptId);
+      await deleteStoredScript(context, { scriptId, openInviteIds });
       dispatch(scriptDeleted(scriptId));
     });
 }
