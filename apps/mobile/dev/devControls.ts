@@ -1,9 +1,14 @@
 import { EMPTY_PRODUCTION_DATA, parseFountain } from '@fanoos/screenplay';
 
+import { changeText } from '../src/stores/editor/typingThunks';
 import { addScript, loadLibrary } from '../src/stores/library/libraryThunks';
+import { openScript, saveNow } from '../src/stores/openScript/openScriptThunks';
 import type { AppStore } from '../src/stores/store';
 import type { DevServices } from './createDevServices';
 import { SAMPLE_SCRIPTS } from './samples';
+
+/** For the benchmarks, which time the store without a screen. */
+const THUNKS = { addScript, changeText, openScript, saveNow };
 
 export type SampleName = keyof typeof SAMPLE_SCRIPTS;
 
@@ -15,6 +20,7 @@ export interface DevControls {
   addFountainScript: (fountain: string) => Promise<string>;
   addSample: (name: SampleName) => Promise<string>;
   reloadLibrary: () => void;
+  thunks: typeof THUNKS;
 }
 
 declare global {
@@ -36,6 +42,7 @@ export function createDevControls(services: DevServices, store: AppStore): DevCo
   return {
     services,
     store,
+    thunks: THUNKS,
     addFountainScript,
     addSample: name => addFountainScript(SAMPLE_SCRIPTS[name]),
     reloadLibrary: () => void store.dispatch(loadLibrary()),
