@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { API_SERVER } from './support/apiServer';
 import { BROWSER_OPTIONS, OUTPUT_DIRECTORY, PREVIEW_SERVER } from './support/previewServer';
 
 export default defineConfig({
@@ -9,5 +10,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: { ...BROWSER_OPTIONS, locale: 'en', viewport: { width: 390, height: 844 } },
-  webServer: [PREVIEW_SERVER],
+  webServer: [PREVIEW_SERVER, API_SERVER],
 });

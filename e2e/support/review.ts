@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { API_PORT, readMailedCode, readMailedLink } from './apiServer';
+import type { AppDriver } from './app';
+
+/** The database outlives a run, so each test uses addresses of its own. */
+export function createEmail(name: string) {
+  return `${name}-${randomUUID().slice(0, 6)}@example.com`;
+}
+
+export async function connectToServer(app: AppDriver) {
+  await app.page.goto(`/?apiPort=${API_PORT}`);
+  await app.getControl('library:search.open').waitFor();
+}
+
+export async function submitInvite(app: AppDriver, readerEmail: string) {
+  await app.getControl('review:form.email', 'textbox').fill(readerEmail);
+  await app.press('review:form.submit');
+}
+
+export async function submitSignInEmail(app: AppDriver, email: string) {
+  await app.getControl('account:email.label', 'textbox').fill(email);
+  await app.press('account:email.submit');
+  const codeField = app.getControl('account:code.label', 'textbox');
+  await codeField.waitFor();
+  return codeField;
+}
+
+/** From the Review Manager: invites a new reader as a new writer, and returns the reader's address. */
+export async function inviteThroughServer(app: AppDriver) {
+  const writerEmail = createEmail('writer');
+  const readerEmail = createEmail('reader');
+  await submitInvite(app, readerEmail);
+  const codeField = await submitSignInEmail(app, writerEmail);
+  await codeField.fill(await readMailedCode(writerEmail));
+  await app.page.getByText(app.t('review:send.done', { email: readerEmail })).waitFor();
+  return readerEmail;
+}
+
+/** Drives the reader's pages in any language. */
+export class ReaderDriver {
+  constructor(
+    readonly page: Page,
+    readonly email: string,
+  ) {}
+
+  async openInvitation() {
+    await this.page.goto(await readMailedLink(this.email));
+  }
+
+  async submitEmail() {
+    await this.submitField(this.email);
+    await this.page.locator('[autocomplete=one-time-code]').waitFor();
+  }
+
+  async submitMailedCode() {
+    await this.submitField(await readMailedCode(this.email));
+    await this.page.getByRole('article').waitFor();
+  }
+
+  async submitField(text: string) {
+    await this.page.getByRole('textbox').fill(text);
+    await this.page.keyboard.press('Enter');
+  }
+
+  async writeNote(lineNumber: number, body: string) {
+    await this.page
+      .locator('.line')
+      .nth(lineNumber - 1)
+      .click();
+    await this.page.getByRole('textbox').fill(body);
+  }
+
+  async sendNote(lineNumber: number, body: string) {
+    await this.writeNote(lineNumber, body);
+    await this.page.keyboard.press('Control+Enter');
+    await this.page.getByRole('note').getByText(body).waitFor();
+  }
+}
