@@ -1,15 +1,9 @@
 import { test } from './capture';
 
-function getInputs(app, type) {
-  return app.getControl('editor:inputLabel', 'textbox', {
-    type: app.t(`editor:elementTypes.${type}`),
-  });
-}
-
 test('reading and writing', async ({ app, page, captureScreen }) => {
   await app.openSample();
   await captureScreen('editor-reading');
-  await getInputs(app, 'dialogue').first().click();
+  await app.getInputs('dialogue').first().click();
   await page.keyboard.press('Control+End');
   await captureScreen('editor-writing');
   await page.keyboard.press('Enter');
@@ -20,13 +14,13 @@ test('reading and writing', async ({ app, page, captureScreen }) => {
 
 test('bilingual script', async ({ app, captureScreen }) => {
   await app.openSample('bilingual');
-  await getInputs(app, 'character').first().click();
+  await app.getInputs('character').first().click();
   await captureScreen('editor-bilingual');
 });
 
 test('editing tools', async ({ app, page, captureScreen }) => {
   await app.openSample();
-  const name = await getInputs(app, 'character').first().inputValue();
+  const name = await app.getInputs('character').first().inputValue();
   await app.press('editor:tools.title');
   await captureScreen('editor-tools');
   await app.press('editor:tools.find');
@@ -49,7 +43,7 @@ test('storage failures', async ({ app, page, captureScreen }) => {
   await app.press('actions.retry');
   await captureScreen('editor-loading');
   await app.setStorageFault('full');
-  await getInputs(app, 'action').first().click();
+  await app.getInputs('action').first().click();
   await page.keyboard.type(' ');
   await page.getByText(app.t('storage.notSaved')).last().waitFor();
   await captureScreen('editor-not-saved');

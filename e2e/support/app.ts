@@ -31,6 +31,13 @@ export class AppDriver {
     return this.page.getByRole(role, { name: this.t(key, options), exact: true });
   }
 
+  /** The editor's mounted inputs of one element type. */
+  getInputs(type: string) {
+    return this.getControl('editor:inputLabel', 'textbox', {
+      type: this.t(`editor:elementTypes.${type}`),
+    });
+  }
+
   async press(key: string, role = 'button', options = {}) {
     await this.getControl(key, role, options).click();
   }

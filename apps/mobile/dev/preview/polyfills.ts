@@ -9,6 +9,16 @@ export function installPreviewPolyfills(): void {
     setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
   });
 
+  // A browser scrolls a clipped view to reveal the focused field of a sheet that is sliding in.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      const isSheetContainer = target instanceof Element && target.querySelector('[role=dialog]');
+      if (isSheetContainer && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+
   // On a phone, pressing a control does not take the focus from the text input.
   document.addEventListener('mousedown', event => {
     const { target } = event;

@@ -27,7 +27,15 @@ export function insertPassage(
       inferElementLanguage(text, element.lang),
     );
   }
-  return insertText(target.document, target.caret, text, createId);
+  const spacedText = addWordSpacing(text, element.text, target.caret.offset);
+  return insertText(target.document, target.caret, spacedText, createId);
+}
+
+/** Keeps `text` from joining the words on either side of `offset` in `elementText`. */
+function addWordSpacing(text: string, elementText: string, offset: number): string {
+  const leadingSpace = /\S/.test(elementText.charAt(offset - 1)) ? ' ' : '';
+  const trailingSpace = /[\p{L}\p{N}]/u.test(elementText.charAt(offset)) ? ' ' : '';
+  return leadingSpace + text + trailingSpace;
 }
 
 function openProseElement(

@@ -41,6 +41,19 @@ export function CaptureInbox({ query, header }: CaptureInboxProps): ReactElement
     if (isConfirmed) dispatch(captureDeleted(id));
   };
 
+  if (captures.length === 0 && queryKey === '') {
+    return (
+      <>
+        {header}
+        <EmptyState
+          icon="flash-outline"
+          title={t('inbox.emptyTitle')}
+          message={t('inbox.emptyMessage')}
+        />
+      </>
+    );
+  }
+
   return (
     <>
       <FlashList
@@ -50,19 +63,11 @@ export function CaptureInbox({ query, header }: CaptureInboxProps): ReactElement
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          queryKey === '' ? (
-            <EmptyState
-              icon="flash-outline"
-              title={t('inbox.emptyTitle')}
-              message={t('inbox.emptyMessage')}
-            />
-          ) : (
-            <EmptyState
-              icon="search-outline"
-              title={t('search.emptyTitle')}
-              message={t('search.emptyMessage')}
-            />
-          )
+          <EmptyState
+            icon="search-outline"
+            title={t('search.emptyTitle')}
+            message={t('search.emptyMessage')}
+          />
         }
         renderItem={({ item: capture }) => (
           <View style={styles.cell}>

@@ -43,12 +43,19 @@ export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const settings = useAppSelector(state => state.settings);
+  const email = useAppSelector(state => state.account.session?.email);
   const isPro = useAppSelector(selectIsPro);
 
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <SaveFailureBanner />
       <ListGroup>
+        <ListRow
+          icon="person-circle-outline"
+          title={t('account')}
+          value={email ?? t('signedOut')}
+          onPress={() => navigation.navigate('Account')}
+        />
         <ListRow
           icon="star-outline"
           title={t('pro')}

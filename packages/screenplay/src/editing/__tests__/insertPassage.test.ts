@@ -9,8 +9,8 @@ function insertInto(element, offset, text) {
     .document.elements;
 }
 
-it('inserts at the caret in action', () => {
-  expect(insertInto(buildAction({ text: 'He runs.' }), 2, ' never')).toMatchObject([
+it.each([2, 3])('inserts at offset %i of an action as words of its own', offset => {
+  expect(insertInto(buildAction({ text: 'He runs.' }), offset, 'never')).toMatchObject([
     { text: 'He never runs.' },
   ]);
 });
