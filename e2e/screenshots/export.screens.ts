@@ -69,3 +69,15 @@ test('Pro', async ({ app, page, captureScreen }) => {
   await app.press('pro:restore');
   await captureScreen('pro-nothing-to-restore');
 });
+
+test('owned Pro', async ({ app, captureScreen }) => {
+  await app.start();
+  await app.press('settings:title');
+  await app.press('settings:pro');
+  await app.press('pro:buy', 'button', { price: '$29.99' });
+  await captureScreen('pro-owned');
+  await app.start();
+  await app.openSample('bilingual');
+  await app.openTool('export:title');
+  await captureScreen('export-pro');
+});

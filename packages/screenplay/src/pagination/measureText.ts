@@ -15,9 +15,10 @@ export interface TextFont {
 export interface FontMetrics extends TextFont {
   /** The advance in points of a character outside the proportional typefaces. */
   cellWidth: number;
-  /** The advances in points of each joining form, by UTF-16 unit, filled on first use. */
-  cachedAdvances: (number[] | undefined)[];
-  cachedLigatures: AdvanceTable;
+  /** The number of joining forms of each glyph, by glyph id; filled on first use. */
+  formCounts: Int8Array;
+  /** `MAX_FORM_COUNT` advances in points for each glyph id. */
+  advances: Float32Array;
 }
 
 const ADVANCE_TABLES: Record<
@@ -28,11 +29,12 @@ const ADVANCE_TABLES: Record<
 /** Covers kerning and contextual forms, which the tables do not model. */
 const SAFETY_FACTOR = 1.03;
 const UNITS_PER_EM = 1000;
-/** Latin, Cyrillic, Arabic and Devanagari all lie below this code unit. */
-const CACHE_SIZE = 0x980;
+/** A glyph's id is its UTF-16 unit. The lam-alef ligatures take the ids after those. */
+const FIRST_LIGATURE_ID = 0x10000;
+const UNMEASURED = -1;
 const LAM_CODE_UNIT = 0x644;
 const ALEF_CODE_UNITS = [0x622, 0x623, 0x625, 0x627];
-const DUAL_JOINING_FORM_COUNT = 4;
+const MAX_FORM_COUNT = 4;
 /** The distance in a table entry from a form to the same form joined to the next letter. */
 const JOINED_FORM_OFFSET = 2;
 const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
@@ -40,12 +42,13 @@ const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
 const DOUBLE_WIDTH_PATTERN = /[\u2e80-\ud7ff\uff00-\uff60]/;
 
 export function createFontMetrics({ typeface, weight }: TextFont, cellWidth: number): FontMetrics {
+  const glyphCount = FIRST_LIGATURE_ID + ALEF_CODE_UNITS.length;
   return {
     typeface,
     weight,
     cellWidth,
-    cachedAdvances: Array.from({ length: CACHE_SIZE }),
-    cachedLigatures: {},
+    formCounts: new Int8Array(glyphCount).fill(UNMEASURED),
+    advances: new Float32Array(glyphCount * MAX_FORM_COUNT),
   };
 }
 
@@ -63,20 +66,16 @@ function findTableAdvances(characters: string, font: TextFont): number[] | undef
 }
 
 /** Returns no form for a mark, which has no width and does not interrupt joining. */
-function computeAdvances(codeUnit: number, metrics: FontMetrics): number[] {
-  const character = String.fromCharCode(codeUnit);
+function computeAdvances(character: string, metrics: FontMetrics): number[] {
   if (ZERO_WIDTH_PATTERN.test(character)) return [];
   const cellCount = DOUBLE_WIDTH_PATTERN.test(character) ? 2 : 1;
   return findTableAdvances(character, metrics) ?? [cellCount * metrics.cellWidth];
 }
 
-function getAdvances(codeUnit: number, metrics: FontMetrics): number[] {
-  if (codeUnit >= CACHE_SIZE) return computeAdvances(codeUnit, metrics);
-  return (metrics.cachedAdvances[codeUnit] ??= computeAdvances(codeUnit, metrics));
-}
-
-function getLigatureAdvances(ligature: string, metrics: FontMetrics): number[] {
-  return (metrics.cachedLigatures[ligature] ??= findTableAdvances(ligature, metrics) ?? []);
+function measureGlyph(glyphId: number, characters: string, metrics: FontMetrics): void {
+  const advances = computeAdvances(characters, metrics);
+  metrics.advances.set(advances, glyphId * MAX_FORM_COUNT);
+  metrics.formCounts[glyphId] = advances.length;
 }
 
 /** Returns the end offset of the longest run of `text` from `start` that is under `width` points. */
@@ -86,28 +85,31 @@ export function findMeasuredFitEnd(
   width: number,
   metrics: FontMetrics,
 ): number {
+  const { advances, formCounts } = metrics;
   let remainingWidth = width;
   let canJoinPrevious = false;
   // How much the previous letter's advance changes if the current one joins it.
   let joiningAdjustment = 0;
-  for (let offset = start; offset < text.length; offset += 1) {
+  let glyphLength: number;
+  for (let offset = start; offset < text.length; offset += glyphLength) {
     const codeUnit = text.charCodeAt(offset);
-    const isLigature =
-      codeUnit === LAM_CODE_UNIT && ALEF_CODE_UNITS.includes(text.charCodeAt(offset + 1));
-    const advances = isLigature
-      ? getLigatureAdvances(text.slice(offset, offset + 2), metrics)
-      : getAdvances(codeUnit, metrics);
-    if (advances.length === 0) continue;
+    const alefIndex =
+      codeUnit === LAM_CODE_UNIT ? ALEF_CODE_UNITS.indexOf(text.charCodeAt(offset + 1)) : -1;
+    const glyphId = alefIndex === -1 ? codeUnit : FIRST_LIGATURE_ID + alefIndex;
+    glyphLength = alefIndex === -1 ? 1 : 2;
+    if (formCounts[glyphId] === UNMEASURED)
+      measureGlyph(glyphId, text.slice(offset, offset + glyphLength), metrics);
+    const formCount = formCounts[glyphId] ?? 0;
+    if (formCount === 0) continue;
 
-    const formIndex = canJoinPrevious && advances.length > 1 ? 1 : 0;
-    const advance = advances[formIndex] ?? 0;
-    remainingWidth -= formIndex === 1 ? advance + joiningAdjustment : advance;
+    const isJoined = canJoinPrevious && formCount > 1;
+    const advanceIndex = glyphId * MAX_FORM_COUNT + (isJoined ? 1 : 0);
+    const advance = advances[advanceIndex] ?? 0;
+    remainingWidth -= isJoined ? advance + joiningAdjustment : advance;
     if (remainingWidth <= 0) return offset;
 
-    canJoinPrevious = advances.length === DUAL_JOINING_FORM_COUNT;
-    if (canJoinPrevious)
-      joiningAdjustment = (advances[formIndex + JOINED_FORM_OFFSET] ?? 0) - advance;
-    if (isLigature) offset += 1;
+    canJoinPrevious = formCount === MAX_FORM_COUNT;
+    joiningAdjustment = (advances[advanceIndex + JOINED_FORM_OFFSET] ?? 0) - advance;
   }
   return text.length;
 }

@@ -55,6 +55,8 @@ function splitAtOffset(block: Block, line: FittingLine, offset: number): BlockSp
 function listSplitOffsets(block: Block, line: FittingLine): number[] {
   const { element, displayText } = line.fragment.wrapped;
   if (element.type !== 'action' && element.type !== 'dialogue') return [];
+  const isDivisible = line.fragment.lineEnds.length >= 2 * MIN_LINES_PER_SIDE;
+  if (!isDivisible && line.end < displayText.length) return [];
   const offsets = Array.from(
     displayText.slice(line.start, line.end).matchAll(SENTENCE_END_PATTERN),
     match => line.start + match.index + match[0].length,
@@ -63,7 +65,6 @@ function listSplitOffsets(block: Block, line: FittingLine): number[] {
   if (line.end === displayText.length && nextElement?.type === 'parenthetical') {
     offsets.push(line.end);
   }
-  const isDivisible = line.fragment.lineEnds.length >= 2 * MIN_LINES_PER_SIDE;
   return offsets.filter(offset => isDivisible || offset === displayText.length).reverse();
 }
 

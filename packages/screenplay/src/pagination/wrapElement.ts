@@ -28,20 +28,20 @@ export interface WrappedElement extends WrapOptions {
 
 /** The results of wrapping under one set of paragraph styles. */
 interface WrapCache {
+  paragraphStyles: PageLayout['paragraphStyles'];
   elements: WeakMap<ScriptElement, WrappedElement>;
   /** The style of the elements that have no layout of their own. */
   typeStyles: Partial<Record<ElementType, ParagraphStyle>>;
 }
 
-const wrapCaches = new WeakMap<PageLayout['paragraphStyles'], WrapCache>();
+/** One script is open at a time, so only its cache is kept. */
+let latestCache: WrapCache | undefined;
 
 function getWrapCache(paragraphStyles: PageLayout['paragraphStyles']): WrapCache {
-  let cache = wrapCaches.get(paragraphStyles);
-  if (!cache) {
-    cache = { elements: new WeakMap(), typeStyles: {} };
-    wrapCaches.set(paragraphStyles, cache);
+  if (latestCache?.paragraphStyles !== paragraphStyles) {
+    latestCache = { paragraphStyles, elements: new WeakMap(), typeStyles: {} };
   }
-  return cache;
+  return latestCache;
 }
 
 function confineToPaper(style: ParagraphStyle): ParagraphStyle {
@@ -71,13 +71,12 @@ function fitToDualColumn(style: ParagraphStyle, type: ElementType, column: Colum
 
 function getConfinedStyle(
   element: ScriptElement,
-  paragraphStyles: PageLayout['paragraphStyles'],
-  cache: WrapCache,
+  { paragraphStyles, typeStyles }: WrapCache,
 ): ParagraphStyle {
   if (element.styleName ?? element.styleOverrides ?? element.alignment) {
     return confineToPaper(resolveParagraphStyle(paragraphStyles, element));
   }
-  return (cache.typeStyles[element.type] ??= confineToPaper(
+  return (typeStyles[element.type] ??= confineToPaper(
     getNamedStyle(paragraphStyles, STYLE_NAMES[element.type]),
   ));
 }
@@ -92,7 +91,7 @@ export function wrapElement(
   const cached = cache.elements.get(element);
   if (cached?.dualColumn === dualColumn) return cached;
 
-  const ownStyle = getConfinedStyle(element, paragraphStyles, cache);
+  const ownStyle = getConfinedStyle(element, cache);
   const style = dualColumn ? fitToDualColumn(ownStyle, element.type, dualColumn) : ownStyle;
   const displayText = getDisplayText(element, style.isUppercase);
   const hasBold = style.isBold || element.emphasisRanges?.some(range => range.style === 'bold');

@@ -4,4 +4,3 @@ export { layoutScriptPages } from './layoutScriptPages';
 export { listPrintFonts, type LoadPrintFont, type PrintFontName } from './printFonts';
 export type { PrintLine } from './printLine';
 export { renderPrintHtml, WATERMARK, type PrintDocument } from './renderPrintHtml';
-export { getPrintedRevisionName } from './revisionHeader';

@@ -236,6 +236,16 @@ describe('Pro', () => {
     expect(store.getState().pro.entitlement).toBeNull();
   });
 
+  it('shows that it is owned after a purchase from Settings', async () => {
+    await renderApp();
+    await press('Settings');
+    await press('Fanoos Pro');
+
+    await press(BUY);
+
+    expect(screen.getByText(/Pro is yours for good/)).toBeOnTheScreen();
+  });
+
   it('offers no purchase in a build without a store', async () => {
     await renderExport(TWO_PAGE_SCRIPT, { ...createTestServices(), billing: unavailableBilling });
 

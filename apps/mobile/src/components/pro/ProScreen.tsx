@@ -2,7 +2,7 @@ import { RADII, SPACING } from '@fanoos/design-tokens';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { RootStackParamList } from '../../core/routes';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -18,6 +18,8 @@ import { PurchaseControls } from './PurchaseControls';
 
 const RING_SIZE = 100;
 const MARK_SIZE = 60;
+/** On a shorter screen the mark would push a feature out of view. */
+const MIN_HEIGHT_FOR_MARK = 740;
 
 export function ProScreen({
   navigation,
@@ -26,6 +28,7 @@ export function ProScreen({
   const { t } = useTranslation(['pro', 'common']);
   const styles = useStyles();
   const isPro = useAppSelector(selectIsPro);
+  const showsMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
   const closesOnUnlock = route.params?.closesOnUnlock;
 
   useEffect(() => {
@@ -38,9 +41,11 @@ export function ProScreen({
   return (
     <Screen header={<ScreenHeader isModal />} footer={isPro ? doneButton : <PurchaseControls />}>
       <View style={styles.introduction}>
-        <View style={styles.ring}>
-          <LanternMark size={MARK_SIZE} />
-        </View>
+        {showsMark && (
+          <View style={styles.ring}>
+            <LanternMark size={MARK_SIZE} />
+          </View>
+        )}
         <AppText role="heading" variant="screenTitle" align="center">
           {t('title')}
         </AppText>
@@ -57,7 +62,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   introduction: {
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingTop: SPACING.xl,
     paddingBottom: SPACING.sm,
   },
   ring: {
@@ -65,6 +69,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     height: RING_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    marginTop: SPACING.xl,
     marginBottom: SPACING.sm,
     borderRadius: RADII.pill,
     borderWidth: 1,

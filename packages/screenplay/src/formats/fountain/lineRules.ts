@@ -20,8 +20,9 @@ export function isHeadingLine(text: string): boolean {
 }
 
 export function isTransitionLine(text: string): boolean {
-  if (text !== text.toUpperCase()) return false;
-  return text.endsWith(' TO:') || recognizeTerm(text, END_ALIGNED_TERMS) !== null;
+  const hasTransitionWording =
+    text.endsWith(' TO:') || recognizeTerm(text, END_ALIGNED_TERMS) !== null;
+  return hasTransitionWording && text === text.toUpperCase();
 }
 
 /** Arabic and Hindi have no capitals, so there a cue is a short line that is not a sentence. */

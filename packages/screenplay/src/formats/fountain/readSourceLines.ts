@@ -25,7 +25,7 @@ const DELIMITER_LENGTH = 2;
 const OPENER_PATTERN = /\\.|\[\[|\/\*/g;
 
 function splitLines(source: string): string[] {
-  const rawLines = source.replace(/\r\n?/g, '\n').split('\n');
+  const rawLines = source.split(source.includes('\r') ? /\r\n?|\n/ : '\n');
   // In a file where every line has trailing spaces, two spaces are not a connector.
   const hasConnectors = rawLines.slice(0, -1).includes('');
   return rawLines.map(line => (hasConnectors && line === CONNECTOR_LINE ? line : line.trimEnd()));
