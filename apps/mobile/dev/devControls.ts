@@ -1,11 +1,16 @@
 import { EMPTY_PRODUCTION_DATA, parseFountain } from '@fanoos/screenplay';
+import { Dimensions } from 'react-native';
 
+import type { Posture } from '../src/services/posture/posture';
 import { changeText } from '../src/stores/editor/typingThunks';
 import { addScript, loadLibrary } from '../src/stores/library/libraryThunks';
 import { openScript, saveNow } from '../src/stores/openScript/openScriptThunks';
+import { entitlementChanged } from '../src/stores/pro/proSlice';
 import type { AppStore } from '../src/stores/store';
 import type { DevServices } from './createDevServices';
 import { SAMPLE_SCRIPTS } from './samples';
+
+const HINGE_THICKNESS = 8;
 
 /** For the benchmarks, which time the store without a screen. */
 const THUNKS = { addScript, changeText, openScript, saveNow };
@@ -19,7 +24,11 @@ export interface DevControls {
   /** Resolves to the title of the added script. */
   addFountainScript: (fountain: string) => Promise<string>;
   addSample: (name: SampleName) => Promise<string>;
+  addAllSamples: () => Promise<void>;
+  clearEntitlement: () => Promise<unknown>;
   reloadLibrary: () => void;
+  /** Puts the hinge in the middle of the window. */
+  setPosture: (kind: Posture['kind']) => void;
   thunks: typeof THUNKS;
 }
 
@@ -45,6 +54,18 @@ export function createDevControls(services: DevServices, store: AppStore): DevCo
     thunks: THUNKS,
     addFountainScript,
     addSample: name => addFountainScript(SAMPLE_SCRIPTS[name]),
+    addAllSamples: async () => {
+      for (const sample of Object.values(SAMPLE_SCRIPTS).reverse()) await addFountainScript(sample);
+    },
+    clearEntitlement: () => {
+      store.dispatch(entitlementChanged(null));
+      return store.dispatch(saveNow());
+    },
     reloadLibrary: () => void store.dispatch(loadLibrary()),
+    setPosture: kind => {
+      const { width, height } = Dimensions.get('window');
+      const hingeStart = ((kind === 'book' ? width : height) - HINGE_THICKNESS) / 2;
+      services.posture.setValue({ kind, hingeStart, hingeEnd: hingeStart + HINGE_THICKNESS });
+    },
   };
 }

@@ -1,11 +1,11 @@
 import { registerApp } from '../src/core/registerApp';
 import { createDevServices, IS_PREVIEW } from './createDevServices';
 import { createDevControls } from './devControls';
+import { DevShell } from './panel/DevShell';
 import { installPreviewPolyfills } from './preview/polyfills';
-import { PreviewDirection } from './preview/PreviewDirection';
 
 if (IS_PREVIEW) installPreviewPolyfills();
 
 const services = createDevServices();
-const store = registerApp(services, PreviewDirection);
+const store = registerApp(services, DevShell);
 globalThis.fanoosDev = createDevControls(services, store);

@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { CoverGate } from '../components/foldable/CoverGate';
 import { ImportStatus } from '../components/library/ImportStatus';
 import { ConfirmProvider } from '../components/ui/ConfirmProvider';
 import { ToastHost } from '../components/ui/ToastHost';
@@ -54,13 +55,15 @@ export function App({ services, store, Shell = Fragment }: AppProps): ReactEleme
               <AppearanceProvider>
                 <Shell>
                   <ErrorBoundary onError={() => store.dispatch(saveWithRecoveryCopy())}>
-                    <NavigationProvider>
-                      <ConfirmProvider>
-                        <RootNavigator />
-                        <ImportStatus />
-                        <LinkHandler />
-                      </ConfirmProvider>
-                    </NavigationProvider>
+                    <CoverGate>
+                      <NavigationProvider>
+                        <ConfirmProvider>
+                          <RootNavigator />
+                          <ImportStatus />
+                          <LinkHandler />
+                        </ConfirmProvider>
+                      </NavigationProvider>
+                    </CoverGate>
                   </ErrorBoundary>
                   <ToastHost />
                 </Shell>

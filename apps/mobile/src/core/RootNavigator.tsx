@@ -10,6 +10,7 @@ import { EditorScreen } from '../components/editor/EditorScreen';
 import { ExportScreen } from '../components/export/ExportScreen';
 import { PageSetupScreen } from '../components/export/PageSetupScreen';
 import { PreviewScreen } from '../components/export/PreviewScreen';
+import { BookSplit } from '../components/foldable/BookSplit';
 import { CheckpointPreviewScreen } from '../components/history/CheckpointPreviewScreen';
 import { HistoryScreen } from '../components/history/HistoryScreen';
 import { LibraryScreen } from '../components/library/LibraryScreen';
@@ -29,13 +30,21 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** For a screen that divides itself at a foldable's hinge. */
+function renderAcrossHinge({ children }: { children: ReactElement }): ReactElement {
+  return children;
+}
+
 /** Screens reached from the Editor take no script id: they work on the open script. */
 export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation }}
+      screenLayout={({ children }) => <BookSplit>{children}</BookSplit>}
+    >
       <Stack.Screen name="Library" component={LibraryScreen} options={{ freezeOnBlur: true }} />
-      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} layout={renderAcrossHinge} />
       <Stack.Screen
         name="SceneNavigator"
         component={SceneNavigatorScreen}

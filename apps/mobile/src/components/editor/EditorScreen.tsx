@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RootStackParamList } from '../../core/routes';
+import { BookScenePane } from '../foldable/BookScenePane';
+import { BookSplit } from '../foldable/BookSplit';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -21,7 +23,13 @@ export function EditorScreen({
   const { scriptId, startsWriting = false } = route.params;
   const { isOpen, failure, loadScript } = useEditorSession(scriptId, startsWriting);
 
-  if (isOpen) return <EditorPane key={scriptId} />;
+  if (isOpen) {
+    return (
+      <BookSplit key={scriptId} secondPane={<BookScenePane />}>
+        <EditorPane />
+      </BookSplit>
+    );
+  }
   if (!failure) {
     return (
       <Screen header={<ScreenHeader />}>

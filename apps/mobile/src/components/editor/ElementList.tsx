@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
+import { usePaneWidth } from '../../hooks/usePosture';
 import { focusRequested, selectionChanged } from '../../stores/editor/editorSlice';
 import {
   selectCaretIndex,
@@ -57,7 +58,7 @@ export function ElementList(): ReactElement {
   const { t } = useTranslation('editor');
   const store = useAppStore();
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width);
+  const [width, setWidth] = useState(usePaneWidth());
   const geometry = useScriptGeometry(width);
   const focusedElementId = useAppSelector(state => state.editor.focusedElementId);
   const rowIds = useRowIds(focusedElementId);

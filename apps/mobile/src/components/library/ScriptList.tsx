@@ -3,10 +3,11 @@ import { toComparisonKey } from '@fanoos/screenplay';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
+import { usePaneWidth } from '../../hooks/usePosture';
 import type { ScriptSummary } from '../../services/scripts/scriptSummary';
 import { selectScriptSummaries } from '../../stores/library/librarySelectors';
 import { validateTitle } from '../../stores/library/scriptTitle';
@@ -29,7 +30,7 @@ export function ScriptList({ query, header }: ScriptListProps): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const actions = useScriptActions();
   const now = useNow();
-  const columnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  const columnCount = Math.max(1, Math.floor(usePaneWidth() / MIN_COLUMN_WIDTH));
   const [menuTarget, setMenuTarget] = useState<ScriptSummary | null>(null);
   const [renameTarget, setRenameTarget] = useState<ScriptSummary | null>(null);
   const queryKey = toComparisonKey(query);

@@ -1,0 +1,23 @@
+import { test } from './capture';
+
+async function setPosture(page, kind, viewport) {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(100);
+  await page.evaluate(postureKind => fanoosDev.setPosture(postureKind), kind);
+}
+
+test('postures', async ({ app, page, captureScreen }) => {
+  await app.openSample();
+  await setPosture(page, 'tabletop', page.viewportSize());
+  await captureScreen('foldable-tabletop');
+  await app.press('foldable:keys.accents');
+  await captureScreen('foldable-tabletop-accents');
+  await setPosture(page, 'book', { width: 840, height: 700 });
+  await captureScreen('foldable-book');
+  await app.press('editor:tools.title');
+  await captureScreen('foldable-book-tools');
+  await app.press('export:title');
+  await captureScreen('foldable-book-export');
+  await setPosture(page, 'cover', { width: 340, height: 340 });
+  await captureScreen('foldable-cover');
+});
