@@ -19,6 +19,12 @@ export function installPreviewPolyfills(): void {
     { capture: true },
   );
 
+  // A native input does not scroll a sheet that is still sliding in.
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusWithoutScrolling(): void {
+    focus.call(this, { preventScroll: true });
+  };
+
   // On a phone, pressing a control does not take the focus from the text input.
   document.addEventListener('mousedown', event => {
     const { target } = event;

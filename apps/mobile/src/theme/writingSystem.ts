@@ -12,10 +12,14 @@ export const LANGUAGE_WRITING_SYSTEMS: Record<Language, WritingSystem> = {
   'pt-BR': 'latin',
 };
 
+// Unicode blocks, not script properties, so that vowel marks and punctuation such as । count too.
+export const ARABIC_WORD = /[\u0600-\u06FF\u0750-\u077F\uFB50-\uFDFF\uFE70-\uFEFC]+/u;
+export const DEVANAGARI_WORD = /[\u0900-\u097F]+/u;
+
 /** Returns the writing system whose font the text needs. Latin is the default. */
 export function detectWritingSystem(text: string): WritingSystem {
-  if (/\p{Script=Arabic}/u.test(text)) return 'arabic';
-  if (/\p{Script=Devanagari}/u.test(text)) return 'devanagari';
+  if (ARABIC_WORD.test(text)) return 'arabic';
+  if (DEVANAGARI_WORD.test(text)) return 'devanagari';
   if (/\p{Script=Cyrillic}/u.test(text)) return 'cyrillic';
   return 'latin';
 }

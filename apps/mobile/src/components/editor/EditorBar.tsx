@@ -17,6 +17,9 @@ import { LanguageSwitch } from './LanguageSwitch';
 import { SelectionBar } from './SelectionBar';
 import { SuggestionChips } from './SuggestionChips';
 
+/** Wide enough for an unfolded foldable; on a tablet the controls stay below the page. */
+const MAX_BAR_WIDTH = 860;
+
 function KeyboardBar(): ReactElement {
   const elementId = useAppSelector(state => state.editor.selection.elementId);
   const hasSelectedText = useAppSelector(
@@ -73,11 +76,14 @@ export function EditorBar(): ReactElement {
   const Bar = BARS[hasOwnKeys && mode === 'reading' ? 'writing' : mode];
   return (
     <View role="toolbar" style={styles.bar}>
-      <Bar />
+      <View style={styles.column}>
+        <Bar />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.outline },
+  column: { width: '100%', maxWidth: MAX_BAR_WIDTH, alignSelf: 'center' },
 }));

@@ -1,35 +1,60 @@
+import { SPACING } from '@fanoos/design-tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { selectCaretPageNumber } from '../../stores/editor/editorSelectors';
 import {
   selectCaretSceneId,
   selectOpenScript,
   selectSceneNumber,
 } from '../../stores/openScript/openScriptSelectors';
+import type { SaveStatus } from '../../stores/saving/saveStatusSlice';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
 
+const STATUS_ICONS: Record<SaveStatus, IconName> = {
+  saved: 'checkmark-circle',
+  pending: 'ellipsis-horizontal-circle-outline',
+  failed: 'warning',
+};
+
+/** A phone's header has no room for the save status in words, so it shows the icon alone. */
 export function EditorStatusLine(): ReactElement {
   const { t } = useTranslation('editor');
+  const isTablet = useIsTablet();
   const sceneNumber = useAppSelector(state => selectSceneNumber(state, selectCaretSceneId(state)));
   const pageNumber = useAppSelector(selectCaretPageNumber);
   const pageCount = useAppSelector(state => selectOpenScript(state).analysis?.pageCount);
   const saveStatus = useAppSelector(state => state.saveStatus);
+  const statusText = t(`status.${saveStatus}`);
+  const color = saveStatus === 'failed' ? 'errorText' : 'tertiaryText';
   const parts = [
     sceneNumber && t('status.scene', { number: sceneNumber }),
     pageCount && t('status.page', { number: pageNumber, total: pageCount }),
-    t(`status.${saveStatus}`),
+    isTablet && statusText,
   ];
   return (
-    <AppText
-      variant="metadata"
-      color={saveStatus === 'failed' ? 'errorText' : 'tertiaryText'}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-    >
-      {parts.filter(Boolean).join(' · ')}
-    </AppText>
+    <View style={styles.line}>
+      <AppText
+        variant="metadata"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.text}
+      >
+        {saveStatus === 'failed' ? statusText : parts.filter(Boolean).join(' · ')}
+      </AppText>
+      <View accessible role="img" aria-label={statusText}>
+        <Icon name={STATUS_ICONS[saveStatus]} size={13} color={color} />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: SPACING.lg },
+  text: { flexShrink: 1 },
+});

@@ -60,6 +60,7 @@ export function ElementList(): ReactElement {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(usePaneWidth());
   const geometry = useScriptGeometry(width);
+  const pageInset = (width - getPageWidth(geometry)) / 2;
   const focusedElementId = useAppSelector(state => state.editor.focusedElementId);
   const rowIds = useRowIds(focusedElementId);
   const [initialIndex] = useState(() =>
@@ -91,7 +92,7 @@ export function ElementList(): ReactElement {
 
   return (
     <View onLayout={handleLayout} style={[styles.viewport, geometry.isPage && styles.desk]}>
-      {geometry.isPage && <View style={[styles.page, { width: getPageWidth(geometry) }]} />}
+      {geometry.isPage && <View style={[styles.page, { left: pageInset, right: pageInset }]} />}
       <FlashList
         ref={listRef}
         data={rowIds}
@@ -122,7 +123,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    alignSelf: 'center',
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.outline,

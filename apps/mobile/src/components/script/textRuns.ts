@@ -5,7 +5,12 @@ import {
   type StyledRun,
 } from '@fanoos/screenplay';
 
-import { LANGUAGE_WRITING_SYSTEMS, type WritingSystem } from '../../theme/writingSystem';
+import {
+  ARABIC_WORD,
+  DEVANAGARI_WORD,
+  LANGUAGE_WRITING_SYSTEMS,
+  type WritingSystem,
+} from '../../theme/writingSystem';
 
 export interface TextHighlight {
   start: number;
@@ -31,8 +36,8 @@ const WORD_PATTERNS: [WritingSystem, RegExp][] = [
   // A cue extension such as (V.O.) stays in one run, so that it can be isolated whole.
   ['latin', /\([A-Za-z][A-Za-z .'’/]*\)|\p{Script=Latin}[\p{Script=Latin}\p{M}]*/gu],
   ['cyrillic', /\p{Script=Cyrillic}[\p{Script=Cyrillic}\p{M}]*/gu],
-  ['arabic', /[\u0600-\u06FF\u0750-\u077F\uFB50-\uFDFF\uFE70-\uFEFC]+/gu],
-  ['devanagari', /[\u0900-\u097F]+/gu],
+  ['arabic', new RegExp(ARABIC_WORD, 'gu')],
+  ['devanagari', new RegExp(DEVANAGARI_WORD, 'gu')],
 ];
 
 /** Finds the words that the font of `baseSystem` has no glyphs for. */

@@ -115,7 +115,7 @@ describe('while storage refuses writes', () => {
 
   it('shows "Not saved" until a retry succeeds', async () => {
     const services = await typeIntoFullStorage();
-    expect(screen.getByText(/· Not saved$/)).toBeOnTheScreen();
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
 
     services.writeFaults.isFull = false;
     await press('Retry');
