@@ -1,7 +1,7 @@
 import { ApiError } from '@fanoos/api-types';
 import { act, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createFakeApi, renderApp, VALID_CODE } from '../test-utils/renderApp';
 
@@ -75,6 +75,17 @@ it.each([
   renderApp(api);
 
   expect(await screen.findByRole('heading', { name: title })).toBeTruthy();
+});
+
+it('explains a browser that blocks site data', async () => {
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  vi.spyOn(window, 'localStorage', 'get').mockImplementation(() => {
+    throw new DOMException('Access is denied', 'SecurityError');
+  });
+
+  renderApp();
+
+  expect(await screen.findByText(/Allow cookies and site data/)).toBeTruthy();
 });
 
 it('recovers from a failed load with Try again', async () => {

@@ -11,12 +11,24 @@ import { SignInPage } from './signIn/SignInPage';
 import { Button } from './ui/Button';
 import { MessagePage } from './ui/MessagePage';
 
+/** A browser that blocks site data throws on any access to localStorage. */
+function isStorageBlocked(): boolean {
+  try {
+    return !window.localStorage;
+  } catch {
+    return true;
+  }
+}
+
 export function CurrentPage(): ReactElement {
   const { t } = useTranslation();
   const { data: script, error, refetch } = useScript();
   const errorCode = getApiErrorCode(error);
 
   if (errorCode === 'review_ended') return <EndedPage />;
+  if (isStorageBlocked()) {
+    return <MessagePage title={t('script.loadFailed')} message={t('errors.storageBlocked')} />;
+  }
   if (errorCode === 'unauthorized') return <SignInPage />;
   if (errorCode === 'not_found') {
     return <MessagePage title={t('invalidLink.title')} message={t('invalidLink.message')} />;

@@ -6,6 +6,9 @@ import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { jumpCompleted } from '../../stores/editor/editorSlice';
 import { selectCaretIndex } from '../../stores/openScript/openScriptSelectors';
 
+/** Shows the lines above a highlighted element, such as the cue of a noted speech. */
+const HIGHLIGHT_CONTEXT_HEIGHT = 72;
+
 /** Scrolls a requested element to the top of the list, once the editor is the visible screen. */
 export function useJumpScrolling(listRef: RefObject<FlashListRef<string> | null>): void {
   const store = useAppStore();
@@ -16,6 +19,7 @@ export function useJumpScrolling(listRef: RefObject<FlashListRef<string> | null>
     if (!isJumpPending || !isScreenFocused) return;
     void listRef.current?.scrollToIndex({
       index: selectCaretIndex(store.getState()),
+      viewOffset: store.getState().editor.highlightedElementId ? -HIGHLIGHT_CONTEXT_HEIGHT : 0,
       animated: false,
     });
     store.dispatch(jumpCompleted());

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServerAvailability } from '../../hooks/useServerAvailability';
+import { selectIsSuperseded } from '../../stores/review/inviteSelectors';
 import type { Invite } from '../../stores/review/reviewRecords';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
@@ -23,13 +24,15 @@ export function InviteButtons({
   document,
   isOpen,
   sendLabel,
-}: InviteButtonsProps): ReactElement {
+}: InviteButtonsProps): ReactElement | null {
   const { t } = useTranslation(['review', 'common']);
   const { colors } = useTheme();
   const session = useAppSelector(state => state.account.session);
+  const isSuperseded = useAppSelector(state => selectIsSuperseded(state, invite));
   const { isRunning, sendDraft, requestClose } = useInviteActions(invite, document);
   const isDisabled = useServerAvailability() !== 'online' || isRunning;
 
+  if (!isOpen && isSuperseded) return null;
   if (isOpen && session && session.email !== invite.writerEmail) {
     return (
       <AppText variant="caption" color="secondaryText">

@@ -38,7 +38,7 @@ export function InviteCard({ invite, document }: InviteCardProps): ReactElement 
 
   return (
     <Card isRaised style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.header}>
         <AppText variant="bodyStrong" style={styles.email}>
           {invite.email}
         </AppText>
@@ -69,5 +69,13 @@ export function InviteCard({ invite, document }: InviteCardProps): ReactElement 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  email: { flex: 1 },
+  // A long address takes the whole line and pushes the badge below it.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  email: { maxWidth: '100%' },
 });

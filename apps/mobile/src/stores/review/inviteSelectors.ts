@@ -16,6 +16,13 @@ export const selectScriptInvites = createSelector(
       ),
 );
 
+/** Whether the same reader has a later invite to the open script. */
+export function selectIsSuperseded(state: AppState, { email, createdAt }: Invite): boolean {
+  return selectScriptInvites(state).some(
+    invite => invite.email === email && Date.parse(invite.createdAt) > Date.parse(createdAt),
+  );
+}
+
 function selectOpenInvites(state: AppState): Invite[] {
   return state.review.records.invites.filter(invite => invite.status !== 'closed');
 }
@@ -37,11 +44,13 @@ export function selectIsInLibrary({ library }: AppState, scriptId: string): bool
   );
 }
 
+export function selectIsDeleted(state: AppState, scriptId: string): boolean {
+  return state.library.status === 'ready' && !selectIsInLibrary(state, scriptId);
+}
+
 /** An invite whose reader can still open a script that the writer has deleted. */
 export function selectOrphanedInvite(state: AppState, now: Date): Invite | undefined {
-  if (state.library.status !== 'ready') return undefined;
   return selectOpenInvites(state).find(
-    invite =>
-      !selectIsInLibrary(state, invite.scriptId) && getInviteStatus(invite, now) !== 'expired',
+    invite => selectIsDeleted(state, invite.scriptId) && getInviteStatus(invite, now) !== 'expired',
   );
 }

@@ -8,7 +8,8 @@ import { getPhotoUri } from '../../services/photos/scriptPhotos';
 import { showToast } from '../../services/toast';
 import { callApiAsWriter } from '../account/sessionThunks';
 import type { AppThunk } from '../store';
-import { invitesReceived } from './reviewSlice';
+import { selectIsDeleted } from './inviteSelectors';
+import { deletionQueued, invitesReceived } from './reviewSlice';
 import { buildSnapshot, getDraftFingerprint } from './snapshot';
 import { syncRequested } from './syncReviews';
 
@@ -63,7 +64,7 @@ export function sendReview(
   document: ScriptDocument,
   { email, includesPhotos }: ReviewOptions,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { photoFiles, autosaver }) => {
+  return async (dispatch, getState, { photoFiles, autosaver }) => {
     const photoUris = includesPhotos
       ? await findPhotoUris(photoFiles, document)
       : new Map<string, string>();
@@ -88,6 +89,8 @@ export function sendReview(
         return result;
       }),
     );
+    // The script can be deleted while the request is in flight.
+    if (selectIsDeleted(getState(), invite.scriptId)) dispatch(deletionQueued(invite.scriptId));
     // The mail's outcome can arrive before this response, which would then have replaced it.
     dispatch(syncRequested());
     await autosaver.saveNow();

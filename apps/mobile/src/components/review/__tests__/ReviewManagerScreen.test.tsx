@@ -119,6 +119,7 @@ it('creates a new invite for a reader who is invited again', async () => {
 
   expect(screen.getByText('Pending')).toBeOnTheScreen();
   expect(screen.getByText('Closed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Invite again' })).toBeNull();
 });
 
 it('shows an invite as expired after 30 days', async () => {

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../test-utils/createTestServices';
 import { advanceTime, renderApp, restartApp } from '../../../test-utils/renderApp';
 import {
   addReaderNote,
@@ -136,6 +135,15 @@ describe('deleting a script', () => {
     await runAction(() => app.store.dispatch(deleteScript(SCRIPT_ID)));
 
     expect(app.services.api.reviews[0].invite.status).toBe('closed');
+  });
+
+  it('closes an invite whose send finishes after the deletion', async () => {
+    const { services, store } = await renderSignedInLibrary();
+    await runAction(() => store.dispatch(deleteScript(SCRIPT_ID)));
+
+    await inviteReader(store);
+
+    expect(services.api.reviews[0].invite.status).toBe('closed');
   });
 
   it("leaves the invites of another device's script open", async () => {

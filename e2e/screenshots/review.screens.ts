@@ -1,0 +1,156 @@
+import { submitInvite, submitSignInEmail } from '../support/review';
+import { test } from './capture';
+import { SAMPLE_NOTES } from './sampleNotes';
+
+const READER_EMAIL = 'reader@example.com';
+
+function setConnectivity(page, value) {
+  return page.evaluate(
+    connectivity => fanoosDev.services.connectivity.setValue(connectivity),
+    value,
+  );
+}
+
+function setApiFault(page, value) {
+  return page.evaluate(fault => void (fanoosDev.services.inMemoryApi.fault = fault), value);
+}
+
+async function inviteReader(app) {
+  await submitInvite(app, READER_EMAIL);
+  await (await submitSignInEmail(app, 'writer@example.com')).fill('123456');
+  await app.getControl('review:invite.sendLatest').waitFor();
+}
+
+/** Notes the element at `elementIndex`, or a deleted element when the index is null. */
+function addNote(page, elementIndex, body) {
+  return page.evaluate(
+    ([email, index, text]) => {
+      const { inMemoryApi } = fanoosDev.services;
+      const element = inMemoryApi.reviews[0].snapshot.elements[index ?? 1];
+      inMemoryApi.addReaderNote(email, {
+        elementId: index === null ? 'deleted' : element.id,
+        quote: element.text,
+        body: text,
+      });
+    },
+    [READER_EMAIL, elementIndex, body],
+  );
+}
+
+function waitForToastToClose({ page, t }, key, options?) {
+  return page.getByText(t(key, options)).waitFor({ state: 'hidden' });
+}
+
+test.beforeEach(({ app }) =>
+  app.page.evaluate(() => fanoosDev.services.apiSource.setValue('memory')),
+);
+
+test('account', async ({ app, page, captureScreen }) => {
+  await app.press('settings:title');
+  await app.press('account:title');
+  await captureScreen('account-email');
+  await app.press('account:email.submit');
+  await setConnectivity(page, 'offline');
+  await captureScreen('account-offline');
+  await setConnectivity(page, 'online');
+  const codeField = await submitSignInEmail(app, 'writer@example.com');
+  await codeField.fill('000000');
+  await captureScreen('account-code-wrong');
+  await codeField.fill('123456');
+  await captureScreen('account-signed-in');
+  await app.press('account:delete.action');
+  await captureScreen('account-delete');
+});
+
+test('review manager', async ({ app, page, captureScreen }) => {
+  await app.openSample();
+  await app.openTool('review:tool');
+  await captureScreen('review-manager-empty');
+  await inviteReader(app);
+  await app.press('actions.close');
+  await captureScreen('review-manager-close');
+  await app.press('review:close.confirm');
+  await app.press('review:invite.inviteAgain');
+  await page.evaluate(
+    email =>
+      fanoosDev.services.inMemoryApi.addReaderNote(email, {
+        elementId: 'line',
+        quote: '',
+        body: '!',
+      }),
+    READER_EMAIL,
+  );
+  await app.press('actions.back');
+  await app.getInputs('action').first().press('!');
+  await app.openTool('review:tool');
+  await submitInvite(app, 'the.executive.producer@bounce.test');
+  const failureToast = page.getByText(app.t('review:invite.mailFailed')).nth(1);
+  await failureToast.waitFor();
+  await failureToast.waitFor({ state: 'hidden' });
+  await app.getControl('review:invite.sendLatest').scrollIntoViewIfNeeded();
+  await captureScreen('review-manager');
+  await setConnectivity(page, 'offline');
+  await page.getByText(app.t('account:availability.offline')).scrollIntoViewIfNeeded();
+  await captureScreen('review-manager-offline');
+  await setConnectivity(page, 'online');
+  await setApiFault(page, 'timeout');
+  await submitInvite(app, 'editor@example.com');
+  await captureScreen('review-manager-sending');
+  await page.getByText(app.t('account:errors.unreachable')).waitFor();
+  await captureScreen('review-manager-timeout');
+});
+
+test('review notes', async ({ app, page, captureScreen }) => {
+  const [firstNote, secondNote] = SAMPLE_NOTES[app.language];
+  await app.openSample();
+  await app.press('review:notes.title');
+  await captureScreen('review-notes-empty');
+  await app.press('review:form.title');
+  await inviteReader(app);
+  await app.press('actions.back');
+  await app.press('actions.back');
+  await waitForToastToClose(app, 'review:send.done', { email: READER_EMAIL });
+  await addNote(page, 4, firstNote);
+  await addNote(page, 6, secondNote);
+  await addNote(page, null, secondNote);
+  await captureScreen('review-notes-pins');
+  await app.getControl('review:noteCount', 'button', { count: 1 }).first().click();
+  await captureScreen('review-notes-context');
+  await app.press('review:notes.all');
+  await captureScreen('review-notes-list');
+  await app.press('review:tabs.resolved.label', 'tab', { number: 0 });
+  await captureScreen('review-notes-none-resolved');
+});
+
+test('deleted script whose review is still open', async ({ app, page, captureScreen }) => {
+  const title = await app.addSample();
+  await app.openScript(title);
+  await app.openTool('review:tool');
+  await inviteReader(app);
+  await app.press('actions.back');
+  await app.press('actions.back');
+  await setConnectivity(page, 'offline');
+  await app.press('library:rowMenu', 'button', { title });
+  await app.press('actions.delete');
+  await page.getByText(app.t('library:delete.message')).waitFor();
+  await app.press('actions.delete');
+  await waitForToastToClose(app, 'review:send.done', { email: READER_EMAIL });
+  await captureScreen('review-closure-pending');
+});
+
+test('line polish', async ({ app, page, captureScreen }) => {
+  await app.openSample();
+  await app.getInputs('action').nth(1).click();
+  await app.openTool('polish:tool');
+  await captureScreen('polish');
+  await setApiFault(page, 'timeout');
+  await app.press('polish:modes.looser', 'radio');
+  await captureScreen('polish-loading');
+  await setConnectivity(page, 'offline');
+  await app.press('polish:modes.clearer', 'radio');
+  await captureScreen('polish-offline');
+  await app.press('polish:discard');
+  await app.getInputs('action').nth(1).fill('');
+  await app.openTool('polish:tool');
+  await captureScreen('polish-empty');
+});
