@@ -48,5 +48,6 @@ export async function deleteStoredScript(
     await removeScriptData(context, tombstone.scriptId);
     if (tombstone.openInviteIds.length > 0) await writeTombstone(context, tombstone);
   }
-  await finishDeletion(context, tombstone);
+  // The tombstone has committed the deletion. Start-up repeats a removal that fails now.
+  await Promise.allSettled([finishDeletion(context, tombstone)]);
 }

@@ -34,6 +34,15 @@ export async function readScript(
 
   const document = await readPart('document', getScriptKey(scriptId), scriptDocumentSchema);
   if (!document) return null;
+
+  // The recovery copy is ahead of the record when storage refused the last save.
+  const newerCopy = await readRecoveryCopy(
+    files,
+    scriptId,
+    Date.parse(document.body.script.updatedAt),
+  );
+  if (newerCopy) return { body: newerCopy, isFallback: true };
+
   const production = await readPart(
     'productionData',
     getProductionDataKey(scriptId),

@@ -41,7 +41,7 @@ export function loadLibrary(): AppThunk<Promise<void>> {
     dispatch(libraryLoadStarted());
     try {
       const damagedCount = await context.autosaver.loadPersistedStates();
-      dispatch(libraryLoaded(await listScripts(context)));
+      dispatch(libraryLoaded(await context.autosaver.runExclusively(() => listScripts(context))));
       if (damagedCount > 0) showOpenFailure('unreadable');
     } catch (error) {
       dispatch(libraryLoadFailed(classifyStorageError(error)));
@@ -55,7 +55,11 @@ export function addScript(
   sourceScriptId: string | null = null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
-    dispatch(summarySaved(await writeNewScript(context, bundle, sourceScriptId)));
+    // A listing that overlapped the write would act on the new script's tombstone.
+    const summary = await context.autosaver.runExclusively(() =>
+      writeNewScript(context, bundle, sourceScriptId),
+    );
+    dispatch(summarySaved(summary));
   };
 }
 

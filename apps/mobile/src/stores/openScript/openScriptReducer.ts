@@ -39,6 +39,11 @@ function createOpenScript({ payload }: ReturnType<typeof scriptOpened>): OpenScr
   };
 }
 
+/** `updatedAt` decides between a record and a recovery copy, so it grows even if the clock is set back. */
+function advanceTimestamp(previousTimestamp: string, now: string): string {
+  return new Date(Math.max(Date.parse(previousTimestamp) + 1, Date.parse(now))).toISOString();
+}
+
 /** A plain reducer: Immer would visit every element on every keystroke. */
 export function openScriptReducer(
   state: OpenScript | null = null,
@@ -47,7 +52,8 @@ export function openScriptReducer(
   if (scriptOpened.match(action)) return createOpenScript(action);
   if (!state) return null;
   if (documentChanged.match(action)) {
-    const { document, history, updatedAt } = action.payload;
+    const { document, history } = action.payload;
+    const updatedAt = advanceTimestamp(state.updatedAt, action.payload.updatedAt);
     const outline = hasSameOutline(state.bundle.document, document)
       ? state.outline
       : buildOutline(document);

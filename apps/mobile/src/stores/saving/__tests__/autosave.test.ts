@@ -160,6 +160,26 @@ describe('the recovery copy', () => {
     expect(await readFirstText(store)).toBe('New.');
   });
 
+  it('opens when it holds edits that storage refused', async () => {
+    const { services, store } = await startEditing();
+    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('database is full'));
+
+    await store.dispatch(saveWithRecoveryCopy());
+
+    expect(await readFirstTextAfterKill(services)).toBe('New.');
+  });
+
+  it('gives way to a later edit that was made after the clock was set back', async () => {
+    const { services, store } = await startEditing();
+    await store.dispatch(saveWithRecoveryCopy());
+    jest.setSystemTime(Date.now() - 3_600_000);
+
+    store.dispatch(changeText('Newer.'));
+    await store.dispatch(saveNow());
+
+    expect(await readFirstTextAfterKill(services)).toBe('Newer.');
+  });
+
   it('opens when every stored generation is damaged', async () => {
     const store = await saveAndDamage(values => {
       for (const key of values.keys()) if (key.startsWith('chunk:script/')) values.set(key, '{');
