@@ -2,13 +2,16 @@ import { SIZES, SPACING } from '@fanoos/design-tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { pickAndImportFile } from '../../stores/library/importThunks';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
+
+/** Below this, the longest translation of the title does not fit beside three buttons. */
+const MIN_LARGE_TITLE_WIDTH = 385;
 
 interface LibraryHeaderProps {
   /** Null while the search field is closed. */
@@ -27,6 +30,7 @@ export function LibraryHeader({
   const { t } = useTranslation(['library', 'settings']);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
 
   if (query !== null) {
     return (
@@ -47,7 +51,7 @@ export function LibraryHeader({
     <View style={styles.header}>
       <AppText
         role="heading"
-        variant="screenTitle"
+        variant={isNarrow ? 'sheetTitle' : 'screenTitle'}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}

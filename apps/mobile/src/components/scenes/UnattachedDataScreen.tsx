@@ -1,9 +1,11 @@
-import type { UnattachedSceneData } from '@fanoos/screenplay';
+import { setSceneNotes, type UnattachedSceneData } from '@fanoos/screenplay';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useConfirm } from '../../hooks/useConfirm';
+import { editDocument } from '../../stores/openScript/editThunks';
 import { selectUnattachedSceneData } from '../../stores/scenes/sceneSelectors';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -13,12 +15,25 @@ import { SaveFailureBanner } from '../ui/SaveFailureBanner';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionLabel } from '../ui/SectionLabel';
+import { TextLink } from '../ui/TextLink';
 import { PhotoGrid } from './PhotoGrid';
 
 function UnattachedDataCard({ data }: { data: UnattachedSceneData }): ReactElement {
   const { t } = useTranslation(['scenes', 'common']);
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const { sceneId, lockedNumber, notes, photoIds, shotCount, breakdownItemCount } = data;
+
+  const requestNotesDeletion = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('unattached.deleteTitle'),
+      message: t('unattached.deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) dispatch(editDocument(document => setSceneNotes(document, sceneId, '')));
+  };
 
   return (
     <Card>
@@ -40,6 +55,13 @@ function UnattachedDataCard({ data }: { data: UnattachedSceneData }): ReactEleme
         label={t('unattached.move')}
         onPress={() => navigation.navigate('MoveSceneData', { sourceSceneId: sceneId })}
       />
+      {notes !== '' && (
+        <TextLink
+          color="errorText"
+          label={t('unattached.deleteNotes')}
+          onPress={requestNotesDeletion}
+        />
+      )}
     </Card>
   );
 }

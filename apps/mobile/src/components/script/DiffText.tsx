@@ -6,10 +6,20 @@ import { useTheme } from '../../theme/theme';
 import { ScriptText } from './ScriptText';
 import type { TextHighlight } from './textRuns';
 
+const SEPARATOR: DiffSegment = { kind: 'unchanged', text: ' ' };
+
 interface DiffTextProps {
   segments: readonly DiffSegment[];
   lang: Language;
   scale?: number;
+}
+
+/** A removed word would otherwise run into its replacement, and in Arabic their letters would join. */
+function separateReplacements(segments: readonly DiffSegment[]): DiffSegment[] {
+  return segments.flatMap((segment, index) => {
+    const touchesAddition = segments[index + 1]?.kind === 'added' && /\S$/.test(segment.text);
+    return segment.kind === 'removed' && touchesAddition ? [segment, SEPARATOR] : [segment];
+  });
 }
 
 function listHighlights(segments: readonly DiffSegment[], colors: Colors): TextHighlight[] {
@@ -34,13 +44,14 @@ function listHighlights(segments: readonly DiffSegment[], colors: Colors): TextH
 /** Script text with its removed words struck out and its added words underlined. */
 export function DiffText({ segments, lang, scale }: DiffTextProps): ReactElement {
   const { colors } = useTheme();
-  const text = segments.map(segment => segment.text).join('');
+  const shownSegments = separateReplacements(segments);
+  const text = shownSegments.map(segment => segment.text).join('');
   return (
     <ScriptText
       text={text}
       lang={lang}
       scale={scale}
-      highlights={listHighlights(segments, colors)}
+      highlights={listHighlights(shownSegments, colors)}
     />
   );
 }

@@ -105,6 +105,12 @@ describe('the preview after a rewrite', () => {
     expect(screen.getByText('limps')).toHaveStyle({ textDecorationLine: 'underline' });
   });
 
+  it('keeps a removed word apart from its replacement', async () => {
+    await rewriteAndOpenPreview();
+
+    expect(screen.getByText('He runs limps home.')).toBeOnTheScreen();
+  });
+
   it('shows the full text of the checkpoint', async () => {
     await rewriteAndOpenPreview();
 

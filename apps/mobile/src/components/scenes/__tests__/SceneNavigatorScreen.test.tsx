@@ -170,6 +170,16 @@ describe('the data of a deleted scene', () => {
     expect(screen.getByText('Shots: 1 · Breakdown items: 0')).toBeOnTheScreen();
   });
 
+  it('keeps its shots when its notes are deleted', async () => {
+    await openUnattachedData();
+
+    await press('Delete notes');
+    await press('Delete');
+
+    expect(screen.queryByText('One window.')).toBeNull();
+    expect(screen.getByText(/^Shots: 1/)).toBeOnTheScreen();
+  });
+
   it('can be moved to another scene', async () => {
     const { store } = await openUnattachedData();
 
