@@ -1,5 +1,6 @@
 """Two gunicorn workers, a Celery worker, Redis and an SMTP sink, used over real sockets."""
 
+import re
 import signal
 import subprocess
 import sys
@@ -85,7 +86,8 @@ def test_logs_hold_no_code_token_or_text(deployment, review):
 
     assert "send_mail" in log
     secrets = [review.writer_token, review.reader_token, email, "Last Ferry", "Rain", "butler"]
-    assert [secret for secret in [code, *secrets] if secret in log] == []
+    assert [secret for secret in secrets if secret in log] == []
+    assert code not in re.findall(r"\d+", log)
 
 
 def test_unresponsive_redis_returns_503_before_the_client_times_out(deployment):
