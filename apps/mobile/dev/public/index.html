@@ -18,6 +18,12 @@
         overflow: clip;
       }
 
+      /* A covered native screen keeps its layout. Without one, a list mounts all of its rows. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* Native inputs grow with their text, follow their own direction and have no focus ring. */
       textarea {
         field-sizing: content;

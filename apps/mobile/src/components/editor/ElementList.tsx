@@ -1,35 +1,23 @@
-import { getEndPosition } from '@fanoos/screenplay';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  Pressable,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { Platform, View, type LayoutChangeEvent } from 'react-native';
 
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { usePaneWidth } from '../../hooks/usePosture';
-import { focusRequested, selectionChanged } from '../../stores/editor/editorSlice';
-import {
-  selectCaretIndex,
-  selectDocument,
-  selectOpenScript,
-} from '../../stores/openScript/openScriptSelectors';
+import { selectCaretIndex, selectOpenScript } from '../../stores/openScript/openScriptSelectors';
 import { createStyleHook } from '../../theme/theme';
 import { getPageWidth } from '../script/scriptGeometry';
 import { useScriptGeometry } from '../script/useScriptGeometry';
 import { ElementRow } from './ElementRow';
+import { EndSpace } from './EndSpace';
 import { useCaretScrolling } from './useCaretScrolling';
 import { useJumpScrolling } from './useJumpScrolling';
 
 /** Rows shown above the saved position when the editor opens. */
 const CONTEXT_ROW_COUNT = 3;
 
-/** The blank space after the last row lets the last scene scroll to the top. */
-const FOOTER_HEIGHT_RATIO = 0.7;
+/** A row and not a footer, because FlashList's `scrollToIndex` never scrolls into its footer. */
+const END_SPACE_ROW_ID = 'end-space';
 
 /** Android has no interactive dismissal. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'android' ? 'on-drag' : 'interactive';
@@ -38,26 +26,28 @@ function getRowKey(elementId: string): string {
   return elementId;
 }
 
+/** A type of its own keeps the focused input from being recycled for another element. */
+function getRowType(rowId: string, focusedElementId: string | null): string {
+  if (rowId === END_SPACE_ROW_ID) return END_SPACE_ROW_ID;
+  return rowId === focusedElementId ? `focused-${rowId}` : 'row';
+}
+
 /** Unmounting a focused input hides the keyboard, so a removed row stays until the focus leaves. */
 function useRowIds(focusedElementId: string | null): string[] {
   const store = useAppStore();
   const { elementIds, elementIndexes } = useAppSelector(state => selectOpenScript(state).outline);
   const removedId =
     focusedElementId === null || elementIndexes.has(focusedElementId) ? null : focusedElementId;
-  return useMemo(
-    () =>
-      removedId === null
-        ? elementIds
-        : elementIds.toSpliced(selectCaretIndex(store.getState()) + 1, 0, removedId),
-    [elementIds, removedId, store],
-  );
+  return useMemo(() => {
+    const rowIds = [...elementIds, END_SPACE_ROW_ID];
+    if (removedId !== null) rowIds.splice(selectCaretIndex(store.getState()) + 1, 0, removedId);
+    return rowIds;
+  }, [elementIds, removedId, store]);
 }
 
 export function ElementList(): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation('editor');
   const store = useAppStore();
-  const window = useWindowDimensions();
   const [width, setWidth] = useState(usePaneWidth());
   const geometry = useScriptGeometry(width);
   const pageInset = (width - getPageWidth(geometry)) / 2;
@@ -71,7 +61,12 @@ export function ElementList(): ReactElement {
   useJumpScrolling(listRef);
 
   const renderRow = useCallback(
-    ({ item }: { item: string }) => <ElementRow elementId={item} geometry={geometry} />,
+    ({ item }: { item: string }) =>
+      item === END_SPACE_ROW_ID ? (
+        <EndSpace />
+      ) : (
+        <ElementRow elementId={item} geometry={geometry} />
+      ),
     [geometry],
   );
 
@@ -82,14 +77,6 @@ export function ElementList(): ReactElement {
     if (store.getState().editor.mode === 'writing') revealCaret();
   };
 
-  const writeAtEnd = (): void => {
-    const lastElement = selectDocument(store.getState()).elements.at(-1);
-    if (!lastElement) return;
-    const { elementId, offset } = getEndPosition(lastElement);
-    store.dispatch(selectionChanged({ elementId, start: offset, end: offset }));
-    store.dispatch(focusRequested());
-  };
-
   return (
     <View onLayout={handleLayout} style={[styles.viewport, geometry.isPage && styles.desk]}>
       {geometry.isPage && <View style={[styles.page, { left: pageInset, right: pageInset }]} />}
@@ -98,19 +85,10 @@ export function ElementList(): ReactElement {
         data={rowIds}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        // A type of its own keeps the focused input from being recycled for another element.
-        getItemType={elementId => (elementId === focusedElementId ? `focused-${elementId}` : 'row')}
+        getItemType={rowId => getRowType(rowId, focusedElementId)}
         initialScrollIndex={initialIndex}
         keyboardShouldPersistTaps="always"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-        ListFooterComponent={
-          <Pressable
-            role="button"
-            aria-label={t('writeAtEnd')}
-            onPress={writeAtEnd}
-            style={{ height: window.height * FOOTER_HEIGHT_RATIO }}
-          />
-        }
       />
     </View>
   );
