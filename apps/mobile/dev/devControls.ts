@@ -1,4 +1,4 @@
-import { EMPTY_PRODUCTION_DATA, parseFountain } from '@fanoos/screenplay';
+import { EMPTY_PRODUCTION_DATA, parseFountain, type ScriptDocument } from '@fanoos/screenplay';
 import { Dimensions } from 'react-native';
 
 import type { Posture } from '../src/services/posture/posture';
@@ -9,6 +9,7 @@ import { entitlementChanged } from '../src/stores/pro/proSlice';
 import type { AppStore } from '../src/stores/store';
 import type { DevServices } from './createDevServices';
 import { SAMPLE_SCRIPTS } from './samples';
+import { buildSampleShootDay } from './samples/shootDay';
 
 const HINGE_THICKNESS = 8;
 
@@ -25,6 +26,8 @@ export interface DevControls {
   addFountainScript: (fountain: string) => Promise<string>;
   addSample: (name: SampleName) => Promise<string>;
   addAllSamples: () => Promise<void>;
+  /** Adds a sample that is lined and broken down, with takes logged today. */
+  addSampleShootDay: (name?: SampleName) => Promise<string>;
   clearEntitlement: () => Promise<unknown>;
   reloadLibrary: () => void;
   /** Puts the hinge in the middle of the window. */
@@ -37,13 +40,18 @@ declare global {
 }
 
 export function createDevControls(services: DevServices, store: AppStore): DevControls {
-  async function addFountainScript(fountain: string): Promise<string> {
+  function parseSample(fountain: string): ScriptDocument {
     const { createId, clock } = services;
     const { document } = parseFountain(fountain, {
       fileName: 'Sample.fountain',
       createId,
       importedAt: clock.getNow(),
     });
+    return document;
+  }
+
+  async function addFountainScript(fountain: string): Promise<string> {
+    const document = parseSample(fountain);
     await store.dispatch(addScript({ document, productionData: EMPTY_PRODUCTION_DATA }));
     return document.script.title;
   }
@@ -56,6 +64,12 @@ export function createDevControls(services: DevServices, store: AppStore): DevCo
     addSample: name => addFountainScript(SAMPLE_SCRIPTS[name]),
     addAllSamples: async () => {
       for (const sample of Object.values(SAMPLE_SCRIPTS).reverse()) await addFountainScript(sample);
+    },
+    addSampleShootDay: async (name = 'en') => {
+      const document = parseSample(SAMPLE_SCRIPTS[name]);
+      const bundle = buildSampleShootDay(document, services.clock.getNow(), services.createId);
+      await store.dispatch(addScript(bundle));
+      return document.script.title;
     },
     clearEntitlement: () => {
       store.dispatch(entitlementChanged(null));

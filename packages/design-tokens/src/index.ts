@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './lanternMark';
 export * from './metrics';
+export * from './productionColors';
 export * from './typography';

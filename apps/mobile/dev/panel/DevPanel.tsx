@@ -32,6 +32,11 @@ export function DevPanel({ controls, onClose }: DevPanelProps): ReactElement {
           onPress={() => runAndClose(controls.addAllSamples)}
         />
         <ListRow
+          icon="videocam-outline"
+          title="Load a sample shoot day"
+          onPress={() => runAndClose(controls.addSampleShootDay)}
+        />
+        <ListRow
           icon="lock-closed-outline"
           title="Forget Pro on this device"
           onPress={() => runAndClose(controls.clearEntitlement)}

@@ -15,6 +15,9 @@ import { CheckpointPreviewScreen } from '../components/history/CheckpointPreview
 import { HistoryScreen } from '../components/history/HistoryScreen';
 import { LibraryScreen } from '../components/library/LibraryScreen';
 import { ProScreen } from '../components/pro/ProScreen';
+import { DailyLogScreen } from '../components/production/dailyLog/DailyLogScreen';
+import { DeskScenePickerScreen } from '../components/production/DeskScenePickerScreen';
+import { ProductionDeskScreen } from '../components/production/ProductionDeskScreen';
 import { ReviewManagerScreen } from '../components/review/ReviewManagerScreen';
 import { ReviewNotesScreen } from '../components/review/ReviewNotesScreen';
 import { MoveSceneDataScreen } from '../components/scenes/MoveSceneDataScreen';
@@ -69,6 +72,13 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Export" component={ExportScreen} options={{ freezeOnBlur: true }} />
       <Stack.Screen name="Preview" component={PreviewScreen} />
       <Stack.Screen name="PageSetup" component={PageSetupScreen} />
+      <Stack.Screen
+        name="ProductionDesk"
+        component={ProductionDeskScreen}
+        layout={renderAcrossHinge}
+      />
+      <Stack.Screen name="DeskScenePicker" component={DeskScenePickerScreen} />
+      <Stack.Screen name="DailyLog" component={DailyLogScreen} />
       <Stack.Screen name="Pro" component={ProScreen} />
     </Stack.Navigator>
   );

@@ -24,6 +24,9 @@ export type RootStackParamList = {
   Export: undefined;
   Preview: undefined;
   PageSetup: undefined;
+  ProductionDesk: undefined;
+  DeskScenePicker: undefined;
+  DailyLog: undefined;
   Pro: { closesOnUnlock: boolean } | undefined;
 };
 

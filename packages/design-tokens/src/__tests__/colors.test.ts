@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { COLORS } from '../colors';
+import { COLORS, PAPER_COLORS } from '../colors';
+import { COVERAGE_COLORS } from '../productionColors';
 
 function parseChannels(color) {
   return color.match(/\w\w/g).map(pair => parseInt(pair, 16) / 255);
@@ -47,5 +48,15 @@ describe.each(['light', 'dark'])('the %s colours', scheme => {
     expect(computeContrastRatio(colors.onAccentText, colors.accentFill)).toBeGreaterThanOrEqual(
       4.5,
     );
+  });
+});
+
+describe.each(COVERAGE_COLORS)('the coverage colour %s', color => {
+  it('gives its label a contrast of 4.5', () => {
+    expect(computeContrastRatio(PAPER_COLORS.paper, color)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(['light', 'dark'])('has a contrast of 3 on the %s page', scheme => {
+    expect(computeContrastRatio(color, COLORS[scheme].pageBackground)).toBeGreaterThanOrEqual(3);
   });
 });

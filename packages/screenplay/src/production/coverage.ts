@@ -1,4 +1,5 @@
 import type { ScriptElement } from '../document/element';
+import { isSpeechBody } from '../pagination/speeches';
 import type { CoverageLine, ProductionData, Shot } from './productionData';
 import { upsertRecord } from './records';
 
@@ -38,6 +39,17 @@ export function saveCoverageLine(data: ProductionData, line: CoverageLine): Prod
   return { ...data, coverageLines: upsertRecord(data.coverageLines, line) };
 }
 
+/** Undoes the deletion of `line` from `index`, which decides its lane, unless its shot is gone. */
+export function restoreCoverageLine(
+  data: ProductionData,
+  line: CoverageLine,
+  index: number,
+): ProductionData {
+  if (!data.shots.some(shot => shot.id === line.shotId)) return data;
+  const otherLines = data.coverageLines.filter(({ id }) => id !== line.id);
+  return { ...data, coverageLines: otherLines.toSpliced(index, 0, line) };
+}
+
 /** The line's shot and its takes stay. */
 export function deleteCoverageLine(data: ProductionData, lineId: string): ProductionData {
   return { ...data, coverageLines: data.coverageLines.filter(line => line.id !== lineId) };
@@ -49,8 +61,22 @@ export function resizeCoverageLine(line: CoverageLine, elementIds: string[]): Co
   return { ...line, elementIds, offCameraElementIds };
 }
 
-/** Marks `elementIds` as off camera, or as on camera when all of them are off camera. */
-export function toggleOffCamera(line: CoverageLine, elementIds: readonly string[]): CoverageLine {
+/** Like `sliceElementIds`, but an end inside a speech extends to the whole speech. */
+export function sliceWholeSpeechIds(
+  sceneElements: readonly ScriptElement[],
+  anchorIndex: number,
+  focusIndex: number,
+): string[] {
+  let firstIndex = Math.min(anchorIndex, focusIndex);
+  let lastIndex = Math.max(anchorIndex, focusIndex);
+  while (isSpeechBody(sceneElements[firstIndex])) firstIndex -= 1;
+  while (isSpeechBody(sceneElements[lastIndex + 1])) lastIndex += 1;
+  return sliceElementIds(sceneElements, firstIndex, lastIndex);
+}
+
+/** Marks those of `toggledIds` that `line` covers as off camera, or as on camera if all were off. */
+export function toggleOffCamera(line: CoverageLine, toggledIds: readonly string[]): CoverageLine {
+  const elementIds = toggledIds.filter(id => line.elementIds.includes(id));
   const otherIds = line.offCameraElementIds.filter(id => !elementIds.includes(id));
   const isOffCamera = elementIds.every(id => line.offCameraElementIds.includes(id));
   return { ...line, offCameraElementIds: isOffCamera ? otherIds : [...otherIds, ...elementIds] };

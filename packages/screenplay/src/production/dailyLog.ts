@@ -17,11 +17,11 @@ export interface DailyLogShot extends Shot {
   takes: DailyLogTake[];
 }
 
-/** A scene whose heading was removed has an empty `heading`, and a `number` only if it was locked. */
+/** A scene whose heading was removed has a null `heading`, and a `number` only if it was locked. */
 export interface DailyLogScene {
   id: string;
   number: string;
-  heading: string;
+  heading: string | null;
   eighths: number;
   shots: DailyLogShot[];
 }
@@ -59,7 +59,7 @@ export function buildDailyLog(
     return {
       id,
       number: scene?.number ?? getSceneRecord(document, id).lockedNumber ?? '',
-      heading: scene ? getDisplayText(scene.heading) : '',
+      heading: scene ? getDisplayText(scene.heading) : null,
       eighths: sceneExtents.get(id)?.eighths ?? 0,
       shots: [],
     };
@@ -106,8 +106,14 @@ function listDayShots(data: ProductionData, date: string, frameRate: FrameRate):
   return [...logShots.values(), ...shotsWithoutTakes.map(shot => ({ ...shot, takes: [] }))];
 }
 
-function sumTotals(scenes: readonly DailyLogScene[]): DailyLogTotals {
-  const shots = scenes.flatMap(scene => scene.shots);
+function hasTakes(shot: DailyLogShot): boolean {
+  return shot.takes.length > 0;
+}
+
+/** A shot that was planned for the day and has no take is listed, but not counted as work done. */
+function sumTotals(listedScenes: readonly DailyLogScene[]): DailyLogTotals {
+  const scenes = listedScenes.filter(scene => scene.shots.some(hasTakes));
+  const shots = scenes.flatMap(scene => scene.shots).filter(hasTakes);
   const takes = shots.flatMap(shot => shot.takes);
   return {
     sceneCount: scenes.length,

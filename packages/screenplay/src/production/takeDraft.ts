@@ -1,20 +1,29 @@
-import type { FrameRate } from '../document/script';
-import type { ProductionData, Shot, Take, TakeStatus } from './productionData';
-import { listShotTakes } from './takes';
-import { hasTimecodeFormat, parseTimecode, toAsciiDigits } from './timecode';
+import { z } from 'zod';
 
-const TAKE_NUMBER_PATTERN = /^0*[1-9]\d{0,3}$/;
+import type { FrameRate } from '../document/script';
+import { parseSequenceNumber } from './digits';
+import { TAKE_STATUSES, type ProductionData, type Shot, type Take } from './productionData';
+import { listShotTakes } from './takes';
+import { hasTimecodeFormat, parseTimecode } from './timecode';
 
 /** The fields of a take that its form edits. */
-export type TakeFields = Omit<Take, 'id' | 'shotId' | 'shootDate' | 'createdAt'>;
+export type TakeFields = Omit<Take, 'id' | 'shotId' | 'createdAt'>;
 
 /** The take form's values as typed. An empty timecode is allowed. */
-export interface TakeDraft extends Omit<TakeFields, 'number' | 'tcIn' | 'tcOut' | 'status'> {
-  number: string;
-  tcIn: string;
-  tcOut: string;
-  status: TakeStatus | null;
-}
+export const takeDraftSchema = z.object({
+  number: z.string(),
+  tcIn: z.string(),
+  tcOut: z.string(),
+  crossesMidnight: z.boolean(),
+  status: z.enum(TAKE_STATUSES).nullable(),
+  comment: z.string(),
+  cameraRoll: z.string(),
+  soundRoll: z.string(),
+  clipName: z.string(),
+  shootDate: z.iso.date(),
+});
+
+export type TakeDraft = z.infer<typeof takeDraftSchema>;
 
 type TimecodeError = 'invalidTimecode' | 'frameOutOfRange';
 
@@ -22,17 +31,18 @@ export interface TakeDraftErrors {
   number?: 'invalidNumber' | 'duplicateNumber';
   tcIn?: TimecodeError;
   tcOut?: TimecodeError | 'outBeforeIn';
-  status?: 'missingStatus';
 }
 
 export interface TakeValidation {
-  /** Null when `errors` names any field. */
+  /** Null without a status, and when `errors` names any field. */
   fields: TakeFields | null;
   errors: TakeDraftErrors;
+  /** True even when `crossesMidnight` makes it valid. */
+  isOutBeforeIn: boolean;
 }
 
 /** Starts the next take of `shot`, with the rolls last used by its camera and by sound. */
-export function createTakeDraft(data: ProductionData, shot: Shot): TakeDraft {
+export function createTakeDraft(data: ProductionData, shot: Shot, shootDate: string): TakeDraft {
   const cameraShotIds = new Set(
     data.shots.filter(({ camera }) => camera === shot.camera).map(({ id }) => id),
   );
@@ -46,10 +56,11 @@ export function createTakeDraft(data: ProductionData, shot: Shot): TakeDraft {
     cameraRoll: data.takes.findLast(take => cameraShotIds.has(take.shotId))?.cameraRoll ?? '',
     soundRoll: data.takes.at(-1)?.soundRoll ?? '',
     clipName: '',
+    shootDate,
   };
 }
 
-export function toTakeDraft({ id, shotId, shootDate, createdAt, ...fields }: Take): TakeDraft {
+export function toTakeDraft({ id, shotId, createdAt, ...fields }: Take): TakeDraft {
   return {
     ...fields,
     number: String(fields.number),
@@ -64,21 +75,22 @@ export function validateTakeDraft(
   otherTakes: readonly Take[],
   frameRate: FrameRate,
 ): TakeValidation {
-  const numberText = toAsciiDigits(draft.number.trim());
+  const number = parseSequenceNumber(draft.number);
   const errors: TakeDraftErrors = {
-    number: validateNumber(numberText, otherTakes),
+    number: validateNumber(number, otherTakes),
     tcIn: validateTimecode(draft.tcIn, frameRate),
     tcOut: validateTimecode(draft.tcOut, frameRate),
-    status: draft.status ? undefined : 'missingStatus',
   };
   const inFrame = parseTimecode(draft.tcIn, frameRate);
   const outFrame = parseTimecode(draft.tcOut, frameRate);
   const isOutBeforeIn = inFrame !== null && outFrame !== null && outFrame < inFrame;
   if (isOutBeforeIn && !draft.crossesMidnight) errors.tcOut = 'outBeforeIn';
-  if (!draft.status || Object.values(errors).some(Boolean)) return { fields: null, errors };
+  if (number === null || !draft.status || Object.values(errors).some(Boolean)) {
+    return { fields: null, errors, isOutBeforeIn };
+  }
 
   const fields = {
-    number: Number(numberText),
+    number,
     tcIn: draft.tcIn || null,
     tcOut: draft.tcOut || null,
     crossesMidnight: isOutBeforeIn,
@@ -87,13 +99,17 @@ export function validateTakeDraft(
     cameraRoll: draft.cameraRoll.trim(),
     soundRoll: draft.soundRoll.trim(),
     clipName: draft.clipName.trim(),
+    shootDate: draft.shootDate,
   };
-  return { fields, errors };
+  return { fields, errors, isOutBeforeIn };
 }
 
-function validateNumber(text: string, otherTakes: readonly Take[]): TakeDraftErrors['number'] {
-  if (!TAKE_NUMBER_PATTERN.test(text)) return 'invalidNumber';
-  return otherTakes.some(take => take.number === Number(text)) ? 'duplicateNumber' : undefined;
+function validateNumber(
+  number: number | null,
+  otherTakes: readonly Take[],
+): TakeDraftErrors['number'] {
+  if (number === null) return 'invalidNumber';
+  return otherTakes.some(take => take.number === number) ? 'duplicateNumber' : undefined;
 }
 
 function validateTimecode(text: string, frameRate: FrameRate): TimecodeError | undefined {

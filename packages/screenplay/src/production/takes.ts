@@ -8,6 +8,10 @@ export function listShotTakes(data: ProductionData, shotId: string): Take[] {
     .sort((first, second) => first.number - second.number);
 }
 
+export function isCircledTake(take: Take): boolean {
+  return take.status === 'good';
+}
+
 export function saveTake(data: ProductionData, take: Take): ProductionData {
   return { ...data, takes: upsertRecord(data.takes, take) };
 }

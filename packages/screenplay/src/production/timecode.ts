@@ -4,16 +4,6 @@ import type { Take } from './productionData';
 const TIMECODE_PATTERN = /^([01]\d|2[0-3]):([0-5]\d):([0-5]\d):(\d\d)$/;
 const SECONDS_PER_DAY = 24 * 60 * 60;
 
-/** The code points of zero among the Arabic-Indic, Eastern Arabic-Indic and Devanagari digits. */
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966];
-
-export function toAsciiDigits(text: string): string {
-  return text.replace(/[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F]/g, digit => {
-    const codePoint = digit.charCodeAt(0);
-    return String(codePoint - Math.max(...ZERO_CODE_POINTS.filter(zero => zero <= codePoint)));
-  });
-}
-
 /** Non-drop timecode counts 24 frames a second at 23.976 and 30 at 29.97. */
 export function getTimecodeBase(frameRate: FrameRate): number {
   return Math.round(frameRate);

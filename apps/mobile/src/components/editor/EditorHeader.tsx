@@ -9,6 +9,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { sheetOpened } from '../../stores/editor/editorSlice';
 import { selectScript } from '../../stores/openScript/openScriptSelectors';
 import { createStyleHook } from '../../theme/theme';
+import { ProductionButton } from '../production/ProductionButton';
 import { ReviewNotesButton } from '../review/ReviewNotesButton';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -48,6 +49,7 @@ export function EditorHeader(): ReactElement {
         </AppText>
         <EditorStatusLine />
       </View>
+      {isTablet && <ProductionButton />}
       {headerTools.map(tool => (
         <IconButton key={tool.icon} icon={tool.icon} label={tool.label} onPress={tool.open} />
       ))}

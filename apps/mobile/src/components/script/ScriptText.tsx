@@ -65,7 +65,12 @@ export function ScriptText({
           isPlainRun(run, lang) ? (
             isolateText(run.text, direction)
           ) : (
-            <Text key={run.start} style={getRunStyle(run, isBold)}>
+            <Text
+              key={run.start}
+              role={run.highlight?.onPress && 'link'}
+              onPress={run.highlight?.onPress}
+              style={getRunStyle(run, isBold)}
+            >
               {isolateText(run.text, direction)}
             </Text>
           ),

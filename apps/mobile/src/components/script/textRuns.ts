@@ -19,6 +19,7 @@ export interface TextHighlight {
   color?: string;
   underlineColor?: string;
   isStruckOut?: boolean;
+  onPress?: () => void;
 }
 
 export interface TextRun extends StyledRun {

@@ -20,6 +20,7 @@ interface ChipProps {
   onPress: () => void;
   accessibilityLabel?: string;
   icon?: IconName;
+  dotColor?: string;
   tone?: ChipTone;
   /** A radio or checkbox chip takes the accent tone while `isSelected`. */
   role?: 'button' | 'radio' | 'checkbox';
@@ -32,6 +33,7 @@ export function Chip({
   onPress,
   accessibilityLabel = label,
   icon,
+  dotColor,
   tone = 'neutral',
   role = 'button',
   isSelected,
@@ -49,6 +51,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.pill, styles[shownTone]]}>
+        {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
         {icon && <Icon name={icon} size={16} color={TEXT_COLORS[shownTone]} />}
         <AppText
           variant="captionStrong"
@@ -82,6 +85,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.pill,
     borderWidth: 1,
   },
+  dot: { width: 10, height: 10, borderRadius: RADII.pill },
   label: { flexShrink: 1 },
   neutral: { backgroundColor: colors.controlBackground, borderColor: 'transparent' },
   accent: { backgroundColor: colors.accentTint, borderColor: colors.accentOutline },

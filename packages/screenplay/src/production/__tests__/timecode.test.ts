@@ -3,12 +3,12 @@ import { expect, it } from 'vitest';
 
 import { FRAME_RATES } from '../../document/script';
 import { buildTake } from '../../test-utils';
+import { toAsciiDigits } from '../digits';
 import {
   countTakesAboveFrameRate,
   formatTimecode,
   getTakeFrameCount,
   parseTimecode,
-  toAsciiDigits,
 } from '../timecode';
 
 it('parses any timecode that it formats', () => {

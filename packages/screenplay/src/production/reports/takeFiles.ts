@@ -1,4 +1,5 @@
-import type { DailyLog, DailyLogScene, DailyLogShot, DailyLogTake } from './dailyLog';
+import type { DailyLog, DailyLogScene, DailyLogShot, DailyLogTake } from '../dailyLog';
+import { isCircledTake } from '../takes';
 
 const LINE_END = '\r\n';
 
@@ -53,10 +54,6 @@ const RESOLVE_COLUMNS: Columns = {
   Description: ({ shot }) => shot.description,
   Comments: ({ take }) => take.comment,
 };
-
-export function isCircledTake(take: Pick<DailyLogTake, 'status'>): boolean {
-  return take.status === 'good';
-}
 
 /** Writes the day's takes as an Avid Log Exchange file. */
 export function exportAle(log: DailyLog): AleExport {

@@ -1,0 +1,61 @@
+import { SPACING } from '@fanoos/design-tokens';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { describeShootDay, formatDayAndMonth } from '../../../i18n/productionLabels';
+import { selectProductionData } from '../../../stores/openScript/openScriptSelectors';
+import { selectShootDates, selectShootDay } from '../../../stores/production/deskSelectors';
+import { Chip } from '../../ui/Chip';
+import { Sheet } from '../../ui/Sheet';
+import { ShootCalendar, type ShootCalendarProps } from '../shootDay/ShootCalendar';
+
+/** The shoot dates, latest first, after a calendar that offers any date. */
+export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElement {
+  const { t } = useTranslation('production');
+  const shootDates = useAppSelector(selectShootDates);
+  const storedDays = useAppSelector(state => selectProductionData(state).shootDays);
+  const currentDay = useAppSelector(selectShootDay);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const listedDates = [...new Set([...shootDates, currentDay.date, date])].sort().reverse();
+
+  const describeDate = (listedDate: string): string => {
+    const shootDay = [currentDay, ...storedDays].find(day => day.date === listedDate);
+    return shootDay ? describeShootDay(shootDay) : formatDayAndMonth(listedDate);
+  };
+
+  const chooseDate = (newDate: string): void => {
+    setIsCalendarOpen(false);
+    onChange(newDate);
+  };
+
+  return (
+    <View style={styles.row}>
+      <Chip
+        tone="card"
+        icon="calendar-outline"
+        label={t('log.pickDate')}
+        onPress={() => setIsCalendarOpen(true)}
+      />
+      <ScrollView horizontal role="radiogroup" contentContainerStyle={styles.row}>
+        {listedDates.map(listedDate => (
+          <Chip
+            key={listedDate}
+            role="radio"
+            label={describeDate(listedDate)}
+            isSelected={listedDate === date}
+            onPress={() => onChange(listedDate)}
+          />
+        ))}
+      </ScrollView>
+      {isCalendarOpen && (
+        <Sheet title={t('log.pickDate')} onClose={() => setIsCalendarOpen(false)}>
+          <ShootCalendar date={date} onChange={chooseDate} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.sm } });

@@ -1,0 +1,87 @@
+import { SIZES, SPACING } from '@fanoos/design-tokens';
+import type { DailyLogScene, DailyLogShot, DailyLogTake } from '@fanoos/screenplay';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { joinDetails } from '../../../i18n/productionLabels';
+import { selectElement } from '../../../stores/openScript/openScriptSelectors';
+import { createStyleHook } from '../../../theme/theme';
+import { SceneHeadingText } from '../../scenes/SceneHeadingText';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { ShotSummary } from '../shots/ShotSummary';
+import { TakeSummary } from '../takes/TakeSummary';
+
+const STAR_SIZE = 22;
+
+export function LogSceneRow({ scene }: { scene: DailyLogScene }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('scenes');
+  const heading = useAppSelector(state => selectElement(state, scene.id));
+  return (
+    <View accessible role="heading" style={[styles.row, styles.sceneRow]}>
+      <AppText variant="numeric" color="accentText" align="center" style={styles.sceneNumber}>
+        {scene.number}
+      </AppText>
+      <View style={styles.fill}>
+        {heading && scene.heading !== null ? (
+          <SceneHeadingText heading={heading} />
+        ) : (
+          <AppText color="secondaryText">{t('unattached.removedScene')}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function LogShotRow({ shot }: { shot: DailyLogShot }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('production');
+  return (
+    <View accessible style={[styles.row, styles.shotRow]}>
+      <ShotSummary shot={shot} detail={shot.takes.length === 0 ? t('takes.none') : undefined} />
+    </View>
+  );
+}
+
+export function LogTakeRow({ take }: { take: DailyLogTake }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('production');
+  const { duration, cameraRoll, soundRoll, clipName } = take;
+  const detail = joinDetails([
+    cameraRoll && t('takes.values.cameraRoll', { value: cameraRoll }),
+    soundRoll && t('takes.values.soundRoll', { value: soundRoll }),
+    clipName && t('takes.values.clipName', { value: clipName }),
+    duration && `${t('columns.duration')} ${duration}`,
+  ]);
+  return (
+    <View accessible style={[styles.row, take.preferred && styles.preferredRow]}>
+      <TakeSummary take={take} detail={detail} />
+      <View style={styles.star}>
+        {take.preferred && (
+          <View accessible role="img" aria-label={t('takes.preferred')}>
+            <Icon name="star" size={STAR_SIZE} color="accentFill" />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  sceneRow: { minHeight: SIZES.touchTarget, backgroundColor: colors.controlBackground },
+  shotRow: { backgroundColor: colors.insetBackground },
+  preferredRow: { backgroundColor: colors.accentTint },
+  sceneNumber: { minWidth: SIZES.touchTarget },
+  fill: { flex: 1 },
+  star: { width: STAR_SIZE },
+}));

@@ -1,0 +1,121 @@
+import { SIZES, SPACING } from '@fanoos/design-tokens';
+import { togglePreferredTake, type Shot, type Take } from '@fanoos/screenplay';
+import { memo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import {
+  formatDayAndMonth,
+  formatTimecodeRange,
+  joinDetails,
+} from '../../../i18n/productionLabels';
+import { selectShootDate, selectShotTakes } from '../../../stores/production/deskSelectors';
+import { saveEntry } from '../../../stores/production/deskThunks';
+import { deskViewChanged } from '../../../stores/production/deskViewSlice';
+import { selectHasTakeDraft } from '../../../stores/production/takeFormSelectors';
+import { createStyleHook } from '../../../theme/theme';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { ListGroup } from '../../ui/ListGroup';
+import { Touchable } from '../../ui/Touchable';
+import { TakeSummary } from './TakeSummary';
+
+interface TakeRowProps {
+  take: Take;
+  isPreferred: boolean;
+}
+
+const TakeRow = memo(function TakeRow({ take, isPreferred }: TakeRowProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('production');
+  const dispatch = useAppDispatch();
+  const isFromOtherDay = useAppSelector(selectShootDate) !== take.shootDate;
+  const hasDraft = useAppSelector(state => selectHasTakeDraft(state, take.id));
+  const { number } = take;
+  const detail = joinDetails([
+    isFromOtherDay && formatDayAndMonth(take.shootDate),
+    hasDraft && t('takes.unsaved'),
+  ]);
+  const hints = [t(`statuses.${take.status}`), formatTimecodeRange(take), take.comment, detail];
+  return (
+    <View style={[styles.row, isPreferred && styles.preferredRow]}>
+      <Touchable
+        aria-label={t('takes.edit', { number })}
+        accessibilityHint={joinDetails(hints)}
+        onPress={() => dispatch(deskViewChanged({ editedTakeId: take.id }))}
+        style={styles.summary}
+      >
+        <TakeSummary take={take} detail={detail} />
+      </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-label={t('takes.prefer', { number })}
+        aria-checked={isPreferred}
+        onPress={() => dispatch(saveEntry(data => togglePreferredTake(data, take)))}
+        style={styles.star}
+      >
+        <Icon
+          name={isPreferred ? 'star' : 'star-outline'}
+          size={24}
+          color={isPreferred ? 'accentFill' : 'secondaryText'}
+        />
+      </Touchable>
+    </View>
+  );
+});
+
+/** Takes the room that the form leaves, and scrolls to each take that is added. */
+export function TakeList({ shot }: { shot: Shot }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('production');
+  const takes = useAppSelector(state => selectShotTakes(state, shot.id));
+  const scrollRef = useRef<ScrollView>(null);
+  const revealedCount = useRef(0);
+
+  const revealNewTake = (): void => {
+    if (takes.length > revealedCount.current) scrollRef.current?.scrollToEnd({ animated: false });
+    revealedCount.current = takes.length;
+  };
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={revealNewTake}
+      style={styles.list}
+    >
+      {takes.length === 0 ? (
+        <View style={styles.empty}>
+          <Icon name="film-outline" size={28} color="accentText" />
+          <AppText variant="rowTitle">{t('takes.none')}</AppText>
+          <AppText variant="caption" color="secondaryText" align="center">
+            {t('takes.emptyMessage')}
+          </AppText>
+        </View>
+      ) : (
+        <ListGroup>
+          {takes.map(take => (
+            <TakeRow key={take.id} take={take} isPreferred={take.id === shot.preferredTakeId} />
+          ))}
+        </ListGroup>
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  list: { flex: 1 },
+  empty: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xxl },
+  row: { flexDirection: 'row' },
+  preferredRow: { backgroundColor: colors.accentTint },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingStart: SPACING.md,
+  },
+  star: { width: SIZES.input, alignItems: 'center', justifyContent: 'center' },
+}));

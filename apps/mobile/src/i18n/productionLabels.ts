@@ -1,0 +1,33 @@
+import type { ShootDay, Shot, Take } from '@fanoos/screenplay';
+
+import { formatDate, parseIsoDate } from './dates';
+import { i18n } from './i18n';
+
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Names the camera and the lens of a shot. Empty when it has neither. */
+export function describeSetup({ camera, lens }: Shot): string {
+  return joinDetails([camera && i18n.t('production:shots.cameraName', { camera }), lens]);
+}
+
+export function formatDayAndMonth(isoDate: string): string {
+  return formatDate(parseIsoDate(isoDate), { day: 'numeric', month: 'short' });
+}
+
+export function formatFullDate(isoDate: string): string {
+  return formatDate(parseIsoDate(isoDate), { day: 'numeric', month: 'long', year: 'numeric' });
+}
+
+export function describeShootDay({ date, dayNumber }: ShootDay): string {
+  return joinDetails([
+    i18n.t('production:day.name', { number: dayNumber }),
+    formatDayAndMonth(date),
+  ]);
+}
+
+/** Isolated, so that in precedes out under a right-to-left interface. Null without timecode. */
+export function formatTimecodeRange({ tcIn, tcOut }: Take): string | null {
+  return tcIn || tcOut ? `\u2066${tcIn ?? '…'} – ${tcOut ?? '…'}\u2069` : null;
+}

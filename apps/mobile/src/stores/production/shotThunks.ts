@@ -1,0 +1,47 @@
+import { createShot, deleteShot, saveShot, type Shot } from '@fanoos/screenplay';
+
+import { selectProductionData } from '../openScript/openScriptSelectors';
+import type { AppThunk } from '../store';
+import { selectDeskScene, selectOpenShot, selectShootDate, selectShotTakes } from './deskSelectors';
+import { applyTypedEntry, saveEntry, updateDeskSession } from './deskThunks';
+import { deskViewChanged, scriptSelectionReplaced } from './deskViewSlice';
+import { discardTakeDrafts } from './takeThunks';
+
+/** Opens the takes of `shotId`, or the list of shots for null. */
+export function openShot(shotId: string | null): AppThunk {
+  return dispatch => {
+    dispatch(updateDeskSession({ shotId }));
+    dispatch(deskViewChanged({ tab: 'shots', isEditingShot: false, isScriptExpanded: false }));
+  };
+}
+
+/** Adds the scene's next shot and opens its details. */
+export function addShot(): AppThunk {
+  return (dispatch, getState, { createId }) => {
+    const state = getState();
+    const scene = selectDeskScene(state);
+    if (!scene) return;
+    const fields = { id: createId(), shootDate: selectShootDate(state) };
+    const shot = createShot(selectProductionData(state), scene, fields);
+    dispatch(updateDeskSession({ shotId: shot.id }));
+    dispatch(deskViewChanged({ isEditingShot: true }));
+    dispatch(saveEntry(data => saveShot(data, shot)));
+  };
+}
+
+export function changeOpenShot(fields: Partial<Shot>): AppThunk {
+  return (dispatch, getState) => {
+    const shot = selectOpenShot(getState());
+    if (shot) dispatch(applyTypedEntry(data => saveShot(data, { ...shot, ...fields })));
+  };
+}
+
+export function removeShot(shotId: string): AppThunk {
+  return (dispatch, getState) => {
+    const takeIds = selectShotTakes(getState(), shotId).map(take => take.id);
+    dispatch(discardTakeDrafts([shotId, ...takeIds]));
+    dispatch(openShot(null));
+    dispatch(scriptSelectionReplaced({}));
+    dispatch(saveEntry(data => deleteShot(data, shotId)));
+  };
+}
