@@ -23,7 +23,7 @@ export interface ParsedNote {
 export interface ParsedScript {
   paragraphs: ParsedParagraph[];
   /** By the paragraph index of the heading. */
-  lockedNumbers: Map<number, string>;
+  sceneNumbers: Map<number, string>;
   notes: ParsedNote[];
   titlePage: TitlePage;
   pageLayout?: Partial<PageLayout>;

@@ -1,7 +1,6 @@
 import type { PageLayout } from '../../document/pageLayout';
 import type { ScriptDocument } from '../../document/scriptDocument';
 import { getDirection } from '../../languages/language';
-import { recognizeTerm } from '../../languages/termRecognition';
 import { resolveParagraphStyle } from '../../pagination/paragraphStyles';
 import { buildImportResult } from '../buildImportResult';
 import { ImportError } from '../importError';
@@ -19,18 +18,6 @@ import {
   parseXml,
   type XmlElement,
 } from './xmlReader';
-
-/** Numbers that only count the headings from 1 need no lock to be kept. */
-function needsSceneNumberLock({ paragraphs, sceneNumbers }: FdxBody): boolean {
-  let headingCount = 0;
-  return paragraphs.some(({ type, text }, index) => {
-    if (type !== 'heading') return false;
-    headingCount += 1;
-    const number = sceneNumbers.get(index);
-    if (number === undefined) return false;
-    return number !== String(headingCount) || recognizeTerm(text, ['omitted']) !== null;
-  });
-}
 
 /** Recent files list their notes apart, each with a `Range` of character offsets into the body. */
 function readRangedNotes(root: XmlElement, { paragraphs }: FdxBody): ParsedNote[] {
@@ -109,10 +96,10 @@ export function parseFdx(xml: string, options: ImportOptions): ImportResult {
   };
   const { titlePage, droppedParagraphCount } = readTitlePage(root);
 
-  const { document, warnings } = buildImportResult(
+  const result = buildImportResult(
     {
       paragraphs: body.paragraphs,
-      lockedNumbers: needsSceneNumberLock(body) ? body.sceneNumbers : new Map(),
+      sceneNumbers: body.sceneNumbers,
       notes: [...body.notes, ...readRangedNotes(root, body)],
       titlePage,
       pageLayout,
@@ -125,7 +112,5 @@ export function parseFdx(xml: string, options: ImportOptions): ImportResult {
     },
     options,
   );
-  const hasSequentialSceneNumbers =
-    body.sceneNumbers.size > 0 && !document.script.sceneNumbersLocked;
-  return { document: convertRightAlignment(document), warnings, hasSequentialSceneNumbers };
+  return { ...result, document: convertRightAlignment(result.document) };
 }

@@ -11,7 +11,7 @@ import { parseInlineMarkup } from './inlineMarkup';
 import { isCueLine, isHeadingLine, isParentheticalLine, isTransitionLine } from './lineRules';
 import { CONNECTOR_LINE } from './readSourceLines';
 
-export interface FountainBody extends Pick<ParsedScript, 'paragraphs' | 'lockedNumbers' | 'notes'> {
+export interface FountainBody extends Pick<ParsedScript, 'paragraphs' | 'sceneNumbers' | 'notes'> {
   /** The indexes of the paragraphs that follow a page break. */
   pageStartIndexes: number[];
   /** The indexes of the paragraphs that follow a section line. */
@@ -49,7 +49,7 @@ export function appendNote(body: FountainBody, text: string): void {
 function appendHeading(body: FountainBody, markup: string): void {
   const sceneNumber = SCENE_NUMBER_PATTERN.exec(markup)?.[1];
   const { text } = appendParagraph(body, 'heading', markup.replace(SCENE_NUMBER_PATTERN, ''));
-  if (sceneNumber && text !== '') body.lockedNumbers.set(body.paragraphs.length - 1, sceneNumber);
+  if (sceneNumber && text !== '') body.sceneNumbers.set(body.paragraphs.length - 1, sceneNumber);
 }
 
 function endsWithUnescaped(markup: string, character: string): boolean {

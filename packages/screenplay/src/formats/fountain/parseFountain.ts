@@ -7,7 +7,7 @@ import { readSourceLines, type SourceLines } from './readSourceLines';
 function parseBody({ lines, notes }: SourceLines, startLineIndex: number): FountainBody {
   const body: FountainBody = {
     paragraphs: [],
-    lockedNumbers: new Map(),
+    sceneNumbers: new Map(),
     notes: [],
     pageStartIndexes: [],
     sectionStartIndexes: [],
@@ -35,11 +35,11 @@ function parseBody({ lines, notes }: SourceLines, startLineIndex: number): Fount
 export function parseFountain(text: string, options: ImportOptions): ImportResult {
   const source = readSourceLines(text);
   const { titlePage, endLineIndex, unknownKeyCount } = parseTitlePage(source.lines);
-  const { paragraphs, lockedNumbers, notes, sectionStartIndexes } = parseBody(source, endLineIndex);
+  const { paragraphs, sceneNumbers, notes, sectionStartIndexes } = parseBody(source, endLineIndex);
   return buildImportResult(
     {
       paragraphs,
-      lockedNumbers,
+      sceneNumbers,
       notes,
       titlePage,
       warnings: [

@@ -5,8 +5,8 @@ import { buildImportOptions } from '../../../test-utils';
 import { parseFountain } from '../parseFountain';
 
 function importFountain(text: string) {
-  const { document, warnings } = parseFountain(text, buildImportOptions('Night Shift.fountain'));
-  return { ...document, warnings };
+  const { document, ...report } = parseFountain(text, buildImportOptions('Night Shift.fountain'));
+  return { ...document, ...report };
 }
 
 function listTypes(text: string) {
@@ -71,7 +71,25 @@ describe('Fountain elements', () => {
     });
   });
 
-  it('locks scene numbers', () => {
+  it('leaves scene numbers that count up from 1 unlocked', () => {
+    expect(importFountain('INT. HALL #1#\n\nEXT. YARD #2#')).toMatchObject({
+      script: { sceneNumbersLocked: false },
+      scenes: [],
+      hasSequentialSceneNumbers: true,
+    });
+  });
+
+  it.each([
+    ['a gap', 'INT. HALL #1#\n\nEXT. YARD #3#'],
+    ['an omitted scene', 'INT. HALL #1#\n\n.OMITTED #2#'],
+  ])('locks scene numbers that have %s', (_description, text) => {
+    expect(importFountain(text)).toMatchObject({
+      script: { sceneNumbersLocked: true },
+      hasSequentialSceneNumbers: false,
+    });
+  });
+
+  it('keeps a lettered scene number', () => {
     expect(listScenes(importFountain('INT. HALL #12A#'))).toMatchObject([
       { number: '12A', heading: { text: 'INT. HALL' } },
     ]);
