@@ -20,7 +20,7 @@ blueprint = APIBlueprint("reader", __name__, url_prefix="/r/<uuid:invite_id>")
 @blueprint.before_request
 def require_open_invite() -> None:
     """An ended invite answers 410 before the token, the body or a rate limit is looked at."""
-    invites.ensure_invite_is_open(get_path_invite_id())
+    invites.ensure_invite_is_open(get_path_invite_id(), awaits_body=request.method == "POST")
 
 
 @blueprint.post("/code")

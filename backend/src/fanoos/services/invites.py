@@ -34,9 +34,10 @@ def get_open_invite(invite_id: UUID, *, lock: bool = False) -> Invite:
     return invite
 
 
-def ensure_invite_is_open(invite_id: UUID) -> None:
+def ensure_invite_is_open(invite_id: UUID, *, awaits_body: bool = False) -> None:
     get_open_invite(invite_id)
-    release_connection()
+    if awaits_body:
+        release_connection()
 
 
 def list_invites(writer_id: UUID) -> list[ReviewInvite]:
