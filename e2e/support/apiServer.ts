@@ -3,7 +3,7 @@ import path from 'node:path';
 import { PREVIEW_PORT, ROOT_DIRECTORY } from './previewServer';
 
 export const API_PORT = PREVIEW_PORT + 100;
-export const API_URL = `http://127.0.0.1:${API_PORT}`;
+const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 /** Apart from apps/reader/dist, which a running `npm run dev` rebuilds. */
 const READER_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/.cache/reader', String(API_PORT));

@@ -6,7 +6,7 @@ import { API_PORT, readMailedCode, readMailedLink } from './apiServer';
 import type { AppDriver } from './app';
 
 /** The database outlives a run, so each test uses addresses of its own. */
-export function createEmail(name: string) {
+function createEmail(name: string) {
   return `${name}-${randomUUID().slice(0, 6)}@example.com`;
 }
 

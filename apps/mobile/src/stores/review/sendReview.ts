@@ -15,7 +15,7 @@ import { syncRequested } from './syncReviews';
 
 const MAX_PHOTO_COUNT = 200;
 
-export interface ReviewOptions {
+interface ReviewOptions {
   email: string;
   includesPhotos: boolean;
 }
