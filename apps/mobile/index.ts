@@ -1,4 +1,4 @@
+import { createProductionServices } from './src/core/createProductionServices';
 import { registerApp } from './src/core/registerApp';
-import { createProductionServices } from './src/services/createProductionServices';
 
 registerApp(createProductionServices());

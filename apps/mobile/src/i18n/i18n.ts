@@ -6,6 +6,13 @@ import { initReactI18next } from 'react-i18next';
 
 import { resources } from './resources';
 
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof resources.en;
+  }
+}
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

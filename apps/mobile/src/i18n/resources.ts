@@ -7,10 +7,3 @@ import ptBR from './locales/pt-BR';
 import ru from './locales/ru';
 
 export const resources = { en, ar, ru, es, fr, hi, 'pt-BR': ptBR };
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    defaultNS: 'common';
-    resources: typeof en;
-  }
-}
