@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { buildAction, buildHeading } from '../../test-utils';
 import { getDisplayText, splitStyledRuns } from '../display';
+import { EMPHASIS_STYLES } from '../element';
 
 describe('getDisplayText', () => {
   it('shows a heading in capitals', () => {
@@ -40,5 +42,50 @@ describe('splitStyledRuns', () => {
     const runs = splitStyledRuns('abcd', [{ style: 'bold', start: 0, end: 4 }], 1, 3);
 
     expect(runs).toEqual([{ text: 'bc', start: 1, bold: true, italic: false, underline: false }]);
+  });
+
+  it('gives each character the styles of the ranges that cover it', () => {
+    const text = 'abcdefghijkl';
+    const rangeArbitrary = fc.record({
+      style: fc.constantFrom(...EMPHASIS_STYLES),
+      start: fc.nat(15),
+      end: fc.nat(15),
+    });
+
+    fc.assert(
+      fc.property(
+        fc.array(rangeArbitrary),
+        fc.constantFrom(...EMPHASIS_STYLES),
+        (ranges, style) => {
+          const flags = splitStyledRuns(text, ranges).flatMap(run =>
+            Array.from(run.text, () => run[style]),
+          );
+
+          const expectedFlags = Array.from(text, (_, offset) =>
+            ranges.some(
+              range => range.style === style && range.start <= offset && offset < range.end,
+            ),
+          );
+          expect(flags).toEqual(expectedFlags);
+        },
+      ),
+      { seed: 1 },
+    );
+  });
+
+  it('reads each of 9,000 ranges once, not once for every run', () => {
+    let readCount = 0;
+    const ranges = Array.from({ length: 9_000 }, (_, index) => ({
+      style: 'bold' as const,
+      start: 2 * index,
+      get end() {
+        readCount += 1;
+        return 2 * index + 1;
+      },
+    }));
+
+    splitStyledRuns('a '.repeat(9_000), ranges);
+
+    expect(readCount).toBe(9_000);
   });
 });
