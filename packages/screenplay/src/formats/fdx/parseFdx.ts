@@ -6,6 +6,7 @@ import { buildImportResult } from '../buildImportResult';
 import { ImportError } from '../importError';
 import type { ImportOptions, ImportResult, ImportWarning } from '../importResult';
 import type { ParsedNote } from '../parsedScript';
+import { assertFdxElementCount } from './fdxElementCount';
 import { readMargins, readPaperSize, readTypeSettings } from './fdxLayout';
 import { readRevisionSets } from './fdxRevisions';
 import { readTitlePage } from './fdxTitlePage';
@@ -67,6 +68,7 @@ function convertRightAlignment(document: ScriptDocument): ScriptDocument {
 
 /** Reads a Final Draft file. Throws `ImportError`. */
 export function parseFdx(xml: string, options: ImportOptions): ImportResult {
+  assertFdxElementCount(xml);
   const root = findChild(parseXml(xml.trimStart()), 'FinalDraft');
   const content = findChild(root, 'Content');
   if (!root || !content) {
