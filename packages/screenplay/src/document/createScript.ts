@@ -13,17 +13,21 @@ interface ScriptFields {
 }
 
 /** Returns a script record with default settings and an empty title page. */
-export function createScript({ createdAt, ...fields }: ScriptFields): Script {
+export function createScript({ id, title, language, bilingual, createdAt }: ScriptFields): Script {
+  const timestamp = createdAt.toISOString();
   return {
-    ...fields,
-    createdAt: createdAt.toISOString(),
-    updatedAt: createdAt.toISOString(),
+    id,
+    title,
+    language,
+    bilingual,
+    createdAt: timestamp,
+    updatedAt: timestamp,
     lastPosition: null,
     currentRevision: null,
     revisions: [],
     titlePage: { title: '', credit: '', author: '', draftDate: '', contact: '' },
     pageLayout: {
-      paper: fields.language === 'en' ? 'letter' : 'a4',
+      paper: language === 'en' ? 'letter' : 'a4',
       topMargin: DEFAULT_VERTICAL_MARGIN,
       bottomMargin: DEFAULT_VERTICAL_MARGIN,
       showsSceneNumbers: true,

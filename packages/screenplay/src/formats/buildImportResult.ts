@@ -5,16 +5,15 @@ import type { Script, TitlePage } from '../document/script';
 import type { Scene } from '../document/scriptDocument';
 import { assignLockedNumbers } from '../editing/sceneNumbers';
 import { toComparisonKey } from '../languages/comparisonKey';
-import { inferLanguageSettings, inferParagraphLanguage } from '../languages/paragraphLanguage';
+import { inferScriptLanguage } from '../languages/inference';
+import { detectParagraphAlphabet, inferParagraphLanguage } from '../languages/paragraphLanguage';
 import { recognizeTerm } from '../languages/termRecognition';
 import { getTerm } from '../languages/terms';
 import { omitZeroCounts } from './codeCounts';
 import { splitFileName } from './fileNames';
 import { assertElementLimits, truncateTitle } from './importLimits';
 import type { ImportOptions, ImportResult } from './importResult';
-import type { ParsedNote, ParsedParagraph, ParsedScript } from './parsedScript';
-
-const EMPTY_PARAGRAPH: ParsedParagraph = { type: 'heading', text: '' };
+import { createParagraph, type ParsedNote, type ParsedScript } from './parsedScript';
 
 function chooseTitle(titlePage: TitlePage, fileName: string): string {
   const title = titlePage.title || splitFileName(fileName).stem.trim() || fileName;
@@ -33,12 +32,13 @@ function needsSceneNumberLock({ paragraphs, sceneNumbers }: ParsedScript): boole
   });
 }
 
-/** A note before the first heading goes to the first scene. */
+/** Returns the scenes that have data. A note before the first heading goes to the first scene. */
 function buildSceneRecords(
   elements: ScriptElement[],
   lockedNumbers: ReadonlyMap<number, string>,
   notes: ParsedNote[],
 ): Scene[] {
+  if (lockedNumbers.size === 0 && notes.length === 0) return [];
   const records: Scene[] = [];
   const recordIndexes = elements.map((element, index) => {
     if (element.type === 'heading') {
@@ -51,24 +51,27 @@ function buildSceneRecords(
     const record = records[recordIndexes[Math.max(0, paragraphIndex)] ?? records.length - 1];
     if (record) record.notes += record.notes === '' ? text : `\n\n${text}`;
   }
-  return records;
+  return records.filter(record => record.lockedNumber !== null || record.notes !== '');
 }
 
 function isOmittedHeading({ text, lang }: ScriptElement): boolean {
   return toComparisonKey(text) === toComparisonKey(getTerm(lang, 'omitted'));
 }
 
+/** Completes `parsed.paragraphs` in place and makes them the elements of a new script. */
 export function buildImportResult(parsed: ParsedScript, options: ImportOptions): ImportResult {
-  assertElementLimits(parsed.paragraphs);
-  const paragraphs = parsed.paragraphs.length > 0 ? parsed.paragraphs : [EMPTY_PARAGRAPH];
+  const elements = parsed.paragraphs;
+  assertElementLimits(elements);
+  if (elements.length === 0) {
+    elements.push(createParagraph('heading', { text: '', emphasisRanges: [] }));
+  }
   const sceneNumbersLocked = needsSceneNumberLock(parsed);
-  const lockedNumbers = sceneNumbersLocked ? parsed.sceneNumbers : new Map<number, string>();
-  const languageSettings = inferLanguageSettings(paragraphs);
+  const alphabets = elements.map(detectParagraphAlphabet);
   const defaults = createScript({
     id: options.createId(),
     title: chooseTitle(parsed.titlePage, options.fileName),
     createdAt: options.importedAt,
-    ...languageSettings,
+    ...inferScriptLanguage(elements, alphabets),
   });
   const script: Script = {
     ...defaults,
@@ -78,21 +81,23 @@ export function buildImportResult(parsed: ParsedScript, options: ImportOptions):
     sceneNumbersLocked,
   };
 
-  const elements = paragraphs.map((paragraph, index): ScriptElement => {
-    const lang = inferParagraphLanguage(paragraph, script);
-    const element = { id: options.createId(), lang, revisionMark: null, ...paragraph };
-    const isOmitted = lockedNumbers.has(index) && isOmittedHeading(element);
-    return isOmitted ? { ...element, text: '', isOmitted } : element;
+  elements.forEach((element, index) => {
+    element.id = options.createId();
+    element.lang = inferParagraphLanguage(element, script, alphabets[index]);
   });
+  const lockedNumbers = sceneNumbersLocked ? parsed.sceneNumbers : new Map<number, string>();
+  for (const index of lockedNumbers.keys()) {
+    const heading = elements[index];
+    if (heading && isOmittedHeading(heading))
+      elements[index] = { ...heading, text: '', isOmitted: true };
+  }
 
-  const records = buildSceneRecords(elements, lockedNumbers, parsed.notes);
-  const scenes = records.filter(record => record.lockedNumber !== null || record.notes !== '');
-  const document = { script, elements, scenes };
+  const scenes = buildSceneRecords(elements, lockedNumbers, parsed.notes);
   return {
-    document: script.sceneNumbersLocked ? assignLockedNumbers(document) : document,
+    document: assignLockedNumbers({ script, elements, scenes }),
     warnings: omitZeroCounts([
       ...parsed.warnings,
-      { code: 'notes', count: records.length === 0 ? parsed.notes.length : 0 },
+      { code: 'notes', count: scenes.length === 0 ? parsed.notes.length : 0 },
     ]),
     hasSequentialSceneNumbers: parsed.sceneNumbers.size > 0 && !sceneNumbersLocked,
   };

@@ -9,9 +9,8 @@ export interface StyledText {
   emphasisRanges: readonly EmphasisRange[];
 }
 
-export type ParsedParagraph = Omit<ScriptElement, 'id' | 'lang' | 'revisionMark'> & {
-  revisionMark?: string;
-};
+/** An element whose `id` and `lang` are placeholders until `buildImportResult` assigns them. */
+export type ParsedParagraph = ScriptElement;
 
 export interface ParsedNote {
   /** The index of any paragraph of the scene that the note belongs to. */
@@ -35,7 +34,8 @@ export interface ParsedScript {
 export function createParagraph(type: ElementType, source: StyledText): ParsedParagraph {
   const indentedText = source.text.trimEnd();
   const text = type === 'action' ? indentedText : indentedText.trimStart();
-  if (source.emphasisRanges.length === 0) return { type, text };
+  const paragraph: ParsedParagraph = { id: '', type, text, lang: 'en', revisionMark: null };
+  if (source.emphasisRanges.length === 0) return paragraph;
   const shift = indentedText.length - text.length;
   const emphasisRanges = normalizeEmphasisRanges(
     source.emphasisRanges.map(({ style, start, end }) => ({
@@ -44,5 +44,6 @@ export function createParagraph(type: ElementType, source: StyledText): ParsedPa
       end: Math.min(text.length, end - shift),
     })),
   );
-  return emphasisRanges.length === 0 ? { type, text } : { type, text, emphasisRanges };
+  if (emphasisRanges.length > 0) paragraph.emphasisRanges = emphasisRanges;
+  return paragraph;
 }

@@ -14,7 +14,7 @@ export interface ParsedCue {
 export function parseCue(text: string): ParsedCue {
   const extensionStart = text.indexOf('(');
   const name = (extensionStart === -1 ? text : text.slice(0, extensionStart)).trim();
-  const extensions = text.match(EXTENSION_PATTERN) ?? [];
+  const extensions = extensionStart === -1 ? [] : (text.match(EXTENSION_PATTERN) ?? []);
   if (!name.startsWith(ARABIC_VOICE_OVER_PREFIX)) return { name, extensions };
   return {
     name: name.slice(ARABIC_VOICE_OVER_PREFIX.length).trim(),

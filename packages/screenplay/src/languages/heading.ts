@@ -1,11 +1,17 @@
 import { recognizeTerm } from './termRecognition';
 import { SETTING_TERMS, TIME_TERMS, type SettingTerm, type TimeTerm } from './terms';
 
-/** One word, or two joined by a slash, and the punctuation that follows. */
-const PREFIX_PATTERN = /^\s*([^\s./:,–—-]{1,16}(?:\.? ?\/ ?[^\s./:,–—-]{1,16})?)([\s./:,–—-]+|$)/;
+const PUNCTUATION = '\\s./:,–—-';
+const WORD = `[^${PUNCTUATION}]{1,16}`;
+/** One word, or two joined by a slash. */
+const LEADING_TERM = `^\\s*(${WORD}(?:\\.? ?/ ?${WORD})?)`;
 
-/** A dot, or a dash that does not join a hyphenated word. */
-const PREFIX_TERMINATOR = /^\.|\s[–—-]|[–—-]\s/;
+const PREFIX_PATTERN = new RegExp(`${LEADING_TERM}(?:[${PUNCTUATION}]+|$)`);
+
+/** A term followed by a dot, or by a dash that does not join a hyphenated word. */
+const TERMINATED_PREFIX_PATTERN = new RegExp(
+  `${LEADING_TERM}(?:\\.|[${PUNCTUATION}]*(?:\\s[–—-]|[–—-]\\s))`,
+);
 
 /** The capturing group keeps the separators, at the odd indexes of a split. */
 const FIELD_SEPARATOR = /(\s[/–—-]{1,3}\s?|[–—-]{1,3}\s|[–—]|--|[.,]\s)/;
@@ -37,8 +43,7 @@ export function matchHeadingPrefix(text: string): HeadingPrefix | null {
 /** Tells whether `text` starts with an interior or exterior term and its dot or dash. */
 export function startsWithHeadingPrefix(text: string): boolean {
   // Most paragraphs fail on punctuation, which is cheaper to test than the term.
-  const punctuation = PREFIX_PATTERN.exec(text)?.[2] ?? '';
-  return PREFIX_TERMINATOR.test(punctuation) && matchHeadingPrefix(text) !== null;
+  return TERMINATED_PREFIX_PATTERN.test(text) && matchHeadingPrefix(text) !== null;
 }
 
 /** Reads the fields of a heading in any language and in any order. */

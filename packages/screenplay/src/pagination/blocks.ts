@@ -1,6 +1,8 @@
+import type { ScriptElement } from '../document/element';
 import type { ScriptDocument } from '../document/scriptDocument';
 import type { Column } from './pageGeometry';
 import { findDualDialogue, findSpeechEnd } from './speeches';
+import { prepareWrapCache, type WrapCache } from './wrapCache';
 import {
   FIRST_DUAL_COLUMN,
   SECOND_DUAL_COLUMN,
@@ -41,54 +43,76 @@ export function getFirstFragment(block: Block): Fragment {
   return fragment;
 }
 
+function measureColumn(fragments: Fragment[]): number {
+  return fragments.reduce(
+    (height, fragment, index) =>
+      height + getFragmentGap(fragment, index) + getFragmentHeight(fragment),
+    0,
+  );
+}
+
 export function createBlock(columns: Fragment[][], cue: Fragment | null): Block {
   let height = 0;
-  for (const fragments of columns) {
-    let columnHeight = 0;
-    fragments.forEach((fragment, index) => {
-      columnHeight += getFragmentGap(fragment, index) + getFragmentHeight(fragment);
-    });
-    height = Math.max(height, columnHeight);
-  }
+  for (const fragments of columns) height = Math.max(height, measureColumn(fragments));
   return { columns, height, cue };
 }
 
-function createFragments(
-  { script, elements }: ScriptDocument,
-  startIndex: number,
-  endIndex: number,
+function createFragment(
+  element: ScriptElement,
+  elementIndex: number,
+  cache: WrapCache,
   dualColumn: Column | null,
-): Fragment[] {
-  return elements.slice(startIndex, endIndex).map((element, index) => {
-    const wrapped = wrapElement(element, script.pageLayout.paragraphStyles, dualColumn);
-    const elementIndex = startIndex + index;
-    return { wrapped, elementIndex, startOffset: 0, lineEnds: wrapped.lineEnds };
-  });
+): Fragment {
+  const cached = cache.wrappedElements[elementIndex];
+  const wrapped =
+    cached?.dualColumn === dualColumn ? cached : wrapElement(element, cache, dualColumn);
+  cache.wrappedElements[elementIndex] = wrapped;
+  return { wrapped, elementIndex, startOffset: 0, lineEnds: wrapped.lineEnds };
 }
 
-/** Groups the elements into blocks. Dual dialogue over `maxDualHeight` becomes two speeches. */
+function createSpeechFragments(
+  elements: readonly ScriptElement[],
+  cueIndex: number,
+  cache: WrapCache,
+  dualColumn: Column | null,
+): Fragment[] {
+  return elements
+    .slice(cueIndex, findSpeechEnd(elements, cueIndex))
+    .map((element, index) => createFragment(element, cueIndex + index, cache, dualColumn));
+}
+
+/** Returns the block that starts at `cueIndex`. Dual dialogue over `maxDualHeight` is two speeches. */
+function createSpeechBlock(
+  elements: readonly ScriptElement[],
+  cueIndex: number,
+  cache: WrapCache,
+  maxDualHeight: number,
+): Block {
+  const dualDialogue = findDualDialogue(elements, cueIndex);
+  if (dualDialogue) {
+    const { secondIndex } = dualDialogue;
+    const firstColumn = createSpeechFragments(elements, cueIndex, cache, FIRST_DUAL_COLUMN);
+    const secondColumn = createSpeechFragments(elements, secondIndex, cache, SECOND_DUAL_COLUMN);
+    const block = createBlock([firstColumn, secondColumn], null);
+    if (block.height <= maxDualHeight) return block;
+  }
+  const fragments = createSpeechFragments(elements, cueIndex, cache, null);
+  return createBlock([fragments], fragments[0] ?? null);
+}
+
+/** Groups the elements into blocks. Only elements absent from the previous call are wrapped. */
 export function buildBlocks(document: ScriptDocument, maxDualHeight: number): Block[] {
   const { elements } = document;
+  const cache = prepareWrapCache(document);
   const blocks: Block[] = [];
   let index = 0;
-  while (index < elements.length) {
-    const dualDialogue = findDualDialogue(elements, index);
-    if (dualDialogue) {
-      const { secondIndex, endIndex } = dualDialogue;
-      const firstColumn = createFragments(document, index, secondIndex, FIRST_DUAL_COLUMN);
-      const secondColumn = createFragments(document, secondIndex, endIndex, SECOND_DUAL_COLUMN);
-      const block = createBlock([firstColumn, secondColumn], null);
-      if (block.height <= maxDualHeight) {
-        blocks.push(block);
-        index = endIndex;
-        continue;
-      }
-    }
-    const isSpeech = elements[index]?.type === 'character';
-    const endIndex = isSpeech ? findSpeechEnd(elements, index) : index + 1;
-    const fragments = createFragments(document, index, endIndex, null);
-    blocks.push(createBlock([fragments], isSpeech ? (fragments[0] ?? null) : null));
-    index = endIndex;
+  for (let element = elements[index]; element; element = elements[index]) {
+    const block =
+      element.type === 'character'
+        ? createSpeechBlock(elements, index, cache, maxDualHeight)
+        : createBlock([[createFragment(element, index, cache, null)]], null);
+    blocks.push(block);
+    for (const fragments of block.columns) index += fragments.length;
   }
   return blocks;
 }

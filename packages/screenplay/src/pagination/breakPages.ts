@@ -27,7 +27,9 @@ function startsNewPage(block: Block): boolean {
 
 /** Searches upwards from the last block of `page`, which overflows, for a legal page break. */
 function findLegalBreak(page: PositionedBlock[], bodyHeight: number): PageBreakPoint | null {
-  for (const [blockIndex, { block, top }] of [...page.entries()].reverse()) {
+  let blockIndex = page.length;
+  for (const { block, top } of [...page].reverse()) {
+    blockIndex -= 1;
     const split =
       splitAtSentence(block, bodyHeight - top) ??
       (block.height > bodyHeight ? splitAtLine(block, bodyHeight - top) : null);

@@ -19,6 +19,9 @@ export interface FontMetrics extends TextFont {
   formCounts: Int8Array;
   /** `MAX_FORM_COUNT` advances in points for each glyph id. */
   advances: Float32Array;
+  /** By glyph id: 1 if the glyph can join the letter on that side, else 0. */
+  joinsPrevious: Uint8Array;
+  joinsNext: Uint8Array;
 }
 
 const ADVANCE_TABLES: Record<
@@ -49,6 +52,8 @@ export function createFontMetrics({ typeface, weight }: TextFont, cellWidth: num
     cellWidth,
     formCounts: new Int8Array(glyphCount).fill(UNMEASURED),
     advances: new Float32Array(glyphCount * MAX_FORM_COUNT),
+    joinsPrevious: new Uint8Array(glyphCount),
+    joinsNext: new Uint8Array(glyphCount),
   };
 }
 
@@ -65,9 +70,11 @@ function findTableAdvances(characters: string, font: TextFont): number[] | undef
   return ADVANCE_TABLES[typeface][font.weight][characters]?.map(units => units * pointsPerUnit);
 }
 
-/** Returns no form for a mark, which has no width and does not interrupt joining. */
+/** A mark has no width. Outside Devanagari it also has no form, so that letters join across it. */
 function computeAdvances(character: string, metrics: FontMetrics): number[] {
-  if (ZERO_WIDTH_PATTERN.test(character)) return [];
+  if (ZERO_WIDTH_PATTERN.test(character)) {
+    return selectTypeface(character.charCodeAt(0), 'latin') === 'devanagari' ? [0] : [];
+  }
   const cellCount = DOUBLE_WIDTH_PATTERN.test(character) ? 2 : 1;
   return findTableAdvances(character, metrics) ?? [cellCount * metrics.cellWidth];
 }
@@ -76,6 +83,8 @@ function measureGlyph(glyphId: number, characters: string, metrics: FontMetrics)
   const advances = computeAdvances(characters, metrics);
   metrics.advances.set(advances, glyphId * MAX_FORM_COUNT);
   metrics.formCounts[glyphId] = advances.length;
+  metrics.joinsPrevious[glyphId] = Number(advances.length > 1);
+  metrics.joinsNext[glyphId] = Number(advances.length === MAX_FORM_COUNT);
 }
 
 /** Returns the end offset of the longest run of `text` from `start` that is under `width` points. */
@@ -85,30 +94,34 @@ export function findMeasuredFitEnd(
   width: number,
   metrics: FontMetrics,
 ): number {
-  const { advances, formCounts } = metrics;
-  let remainingWidth = width;
-  let canJoinPrevious = false;
+  const { advances, formCounts, joinsPrevious, joinsNext } = metrics;
+  let usedWidth = 0;
+  // The two flags are 0 or 1: a branch on them is unpredictable, and slower than arithmetic.
+  let canJoinPrevious = 0;
   // How much the previous letter's advance changes if the current one joins it.
   let joiningAdjustment = 0;
-  let glyphLength: number;
-  for (let offset = start; offset < text.length; offset += glyphLength) {
-    const codeUnit = text.charCodeAt(offset);
-    const alefIndex =
-      codeUnit === LAM_CODE_UNIT ? ALEF_CODE_UNITS.indexOf(text.charCodeAt(offset + 1)) : -1;
-    const glyphId = alefIndex === -1 ? codeUnit : FIRST_LIGATURE_ID + alefIndex;
-    glyphLength = alefIndex === -1 ? 1 : 2;
-    if (formCounts[glyphId] === UNMEASURED)
-      measureGlyph(glyphId, text.slice(offset, offset + glyphLength), metrics);
-    const formCount = formCounts[glyphId] ?? 0;
-    if (formCount === 0) continue;
+  for (let offset = start; offset < text.length; offset += 1) {
+    const glyphStart = offset;
+    let glyphId = text.charCodeAt(offset);
+    if (glyphId === LAM_CODE_UNIT && offset + 1 < text.length) {
+      const alefIndex = ALEF_CODE_UNITS.indexOf(text.charCodeAt(offset + 1));
+      if (alefIndex !== -1) {
+        glyphId = FIRST_LIGATURE_ID + alefIndex;
+        offset += 1;
+      }
+    }
+    if (formCounts[glyphId] === UNMEASURED) {
+      measureGlyph(glyphId, text.slice(glyphStart, offset + 1), metrics);
+    }
+    if (formCounts[glyphId] === 0) continue;
 
-    const isJoined = canJoinPrevious && formCount > 1;
-    const advanceIndex = glyphId * MAX_FORM_COUNT + (isJoined ? 1 : 0);
+    const isJoined = canJoinPrevious & (joinsPrevious[glyphId] ?? 0);
+    const advanceIndex = glyphId * MAX_FORM_COUNT + isJoined;
     const advance = advances[advanceIndex] ?? 0;
-    remainingWidth -= isJoined ? advance + joiningAdjustment : advance;
-    if (remainingWidth <= 0) return offset;
+    usedWidth += advance + isJoined * joiningAdjustment;
+    if (usedWidth >= width) return glyphStart;
 
-    canJoinPrevious = formCount === MAX_FORM_COUNT;
+    canJoinPrevious = joinsNext[glyphId] ?? 0;
     joiningAdjustment = (advances[advanceIndex + JOINED_FORM_OFFSET] ?? 0) - advance;
   }
   return text.length;

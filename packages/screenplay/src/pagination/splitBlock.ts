@@ -69,8 +69,8 @@ function listSplitOffsets(block: Block, line: FittingLine): number[] {
 }
 
 function hasEnoughLines({ columns: [fragments = []] }: Block): boolean {
-  const firstLines = fragments.slice(0, MIN_LINES_PER_SIDE).flatMap(({ lineEnds }) => lineEnds);
-  return firstLines.length >= MIN_LINES_PER_SIDE;
+  const lineCount = fragments.reduce((count, { lineEnds }) => count + lineEnds.length, 0);
+  return lineCount >= MIN_LINES_PER_SIDE;
 }
 
 /** Splits at the last sentence end or parenthetical that fits and leaves two lines on each side. */

@@ -26,22 +26,10 @@ export interface WrappedElement extends WrapOptions {
   lineEnds: number[];
 }
 
-/** The results of wrapping under one set of paragraph styles. */
-interface WrapCache {
+/** A script's paragraph styles, with the confined style of each element type that was wrapped. */
+export interface StyleSheet {
   paragraphStyles: PageLayout['paragraphStyles'];
-  elements: WeakMap<ScriptElement, WrappedElement>;
-  /** The style of the elements that have no layout of their own. */
-  typeStyles: Partial<Record<ElementType, ParagraphStyle>>;
-}
-
-/** One script is open at a time, so only its cache is kept. */
-let latestCache: WrapCache | undefined;
-
-function getWrapCache(paragraphStyles: PageLayout['paragraphStyles']): WrapCache {
-  if (latestCache?.paragraphStyles !== paragraphStyles) {
-    latestCache = { paragraphStyles, elements: new WeakMap(), typeStyles: {} };
-  }
-  return latestCache;
+  typeStyles: Map<ElementType, ParagraphStyle>;
 }
 
 function confineToPaper(style: ParagraphStyle): ParagraphStyle {
@@ -71,27 +59,25 @@ function fitToDualColumn(style: ParagraphStyle, type: ElementType, column: Colum
 
 function getConfinedStyle(
   element: ScriptElement,
-  { paragraphStyles, typeStyles }: WrapCache,
+  { paragraphStyles, typeStyles }: StyleSheet,
 ): ParagraphStyle {
   if (element.styleName ?? element.styleOverrides ?? element.alignment) {
     return confineToPaper(resolveParagraphStyle(paragraphStyles, element));
   }
-  return (typeStyles[element.type] ??= confineToPaper(
-    getNamedStyle(paragraphStyles, STYLE_NAMES[element.type]),
-  ));
+  let style = typeStyles.get(element.type);
+  if (!style) {
+    style = confineToPaper(getNamedStyle(paragraphStyles, STYLE_NAMES[element.type]));
+    typeStyles.set(element.type, style);
+  }
+  return style;
 }
 
-/** Wraps an element, or returns the earlier result if the arguments are the same objects. */
 export function wrapElement(
   element: ScriptElement,
-  paragraphStyles: PageLayout['paragraphStyles'],
+  styleSheet: StyleSheet,
   dualColumn: Column | null,
 ): WrappedElement {
-  const cache = getWrapCache(paragraphStyles);
-  const cached = cache.elements.get(element);
-  if (cached?.dualColumn === dualColumn) return cached;
-
-  const ownStyle = getConfinedStyle(element, cache);
+  const ownStyle = getConfinedStyle(element, styleSheet);
   const style = dualColumn ? fitToDualColumn(ownStyle, element.type, dualColumn) : ownStyle;
   const displayText = getDisplayText(element, style.isUppercase);
   const hasBold = style.isBold || element.emphasisRanges?.some(range => range.style === 'bold');
@@ -111,6 +97,5 @@ export function wrapElement(
     lineEnds: [],
   };
   wrapped.lineEnds = wrapText(displayText, wrapped);
-  cache.elements.set(element, wrapped);
   return wrapped;
 }

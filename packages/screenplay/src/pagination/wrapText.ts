@@ -16,6 +16,10 @@ const FINAL_DRAFT_CELL_WIDTH = 7;
 const PRINTED_CELL_WIDTH = 7.2;
 const MAX_HANGING_HYPHEN_COUNT = 2;
 
+/** Compared as UTF-16 units, because indexing non-Latin text allocates a string each time. */
+const SPACE = 0x20;
+const HYPHEN = 0x2d;
+
 /** Matches anything but Latin, Cyrillic and punctuation, each of which fills exactly one cell. */
 const IRREGULAR_WIDTH_PATTERN = /[^\t\n -\u02ff\u0400-\u0482\u2010-\u2027]/;
 const PROPORTIONAL_SCRIPT_PATTERN = /[\u0600-\u097f\ufb50-\ufdff\ufe70-\ufefc]/;
@@ -66,8 +70,8 @@ function findLineEnd(text: string, start: number, fitEnd: number): number {
   const hangingEnd = skipHangingCharacters(text, fitEnd);
   if (hangingEnd > fitEnd) return hangingEnd;
   for (let offset = fitEnd; offset > start; offset -= 1) {
-    const previousCharacter = text[offset - 1];
-    if (previousCharacter === ' ' || previousCharacter === '-') return offset;
+    const previousUnit = text.charCodeAt(offset - 1);
+    if (previousUnit === SPACE || previousUnit === HYPHEN) return offset;
   }
   // A word wider than the column breaks between grapheme clusters.
   for (let offset = fitEnd; offset > start; offset -= 1) {
@@ -95,9 +99,10 @@ export function wrapText(text: string, options: WrapOptions, startOffset = 0): n
     } else {
       start = fitEnd >= text.length ? text.length : findLineEnd(text, start, fitEnd);
     }
+    // Most elements have one line, and a literal array has no spare capacity.
+    if (start === text.length && lineEnds.length === 0) return [start];
     lineEnds.push(start);
     if (newlineOffset !== -1 && newlineOffset < start) newlineOffset = text.indexOf('\n', start);
   } while (start < text.length);
-  // The result is cached for each element, and a copy has no spare capacity.
-  return lineEnds.slice();
+  return lineEnds;
 }

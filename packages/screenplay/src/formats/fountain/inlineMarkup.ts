@@ -50,6 +50,10 @@ function tokenize(source: string): Token[] {
   return tokens;
 }
 
+export function startsWithEmphasis(source: string): boolean {
+  return source.startsWith('*') || source.startsWith('_');
+}
+
 /** Resolves escapes and emphasis. A delimiter with no partner on its line is literal text. */
 export function parseInlineMarkup(source: string): StyledText {
   if (!MARKUP_PATTERN.test(source)) return { text: source, emphasisRanges: NO_EMPHASIS };

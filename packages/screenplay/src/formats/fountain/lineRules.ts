@@ -10,6 +10,8 @@ const ENGLISH_ABBREVIATION_PATTERN = /^(?:INT|EXT|EST|I\/E)[./ ]/i;
 const END_ALIGNED_TERMS = ['cutTo', 'dissolveTo', 'smashCut', 'fadeOut'] as const;
 
 const MAX_CASELESS_NAME_WORDS = 4;
+const LOWERCASE_PATTERN = /\p{Ll}/u;
+const UPPERCASE_PATTERN = /\p{Lu}/u;
 const LETTER_PATTERN = /\p{L}/u;
 const SENTENCE_PUNCTUATION_PATTERN = /[.,!?؟،।…]$/;
 
@@ -20,16 +22,15 @@ export function isHeadingLine(text: string): boolean {
 }
 
 export function isTransitionLine(text: string): boolean {
-  const hasTransitionWording =
-    text.endsWith(' TO:') || recognizeTerm(text, END_ALIGNED_TERMS) !== null;
-  return hasTransitionWording && text === text.toUpperCase();
+  if (LOWERCASE_PATTERN.test(text)) return false;
+  return text.endsWith(' TO:') || recognizeTerm(text, END_ALIGNED_TERMS) !== null;
 }
 
 /** Arabic and Hindi have no capitals, so there a cue is a short line that is not a sentence. */
 export function isCueLine(text: string): boolean {
   const { name } = parseCue(text);
-  if (name !== name.toUpperCase()) return false;
-  if (name !== name.toLowerCase()) return true;
+  if (LOWERCASE_PATTERN.test(name)) return false;
+  if (UPPERCASE_PATTERN.test(name)) return true;
   return (
     LETTER_PATTERN.test(name) &&
     !SENTENCE_PUNCTUATION_PATTERN.test(name) &&

@@ -7,7 +7,7 @@ import {
   type ParsedScript,
   type StyledText,
 } from '../parsedScript';
-import { parseInlineMarkup } from './inlineMarkup';
+import { parseInlineMarkup, startsWithEmphasis } from './inlineMarkup';
 import { isCueLine, isHeadingLine, isParentheticalLine, isTransitionLine } from './lineRules';
 import { CONNECTOR_LINE } from './readSourceLines';
 
@@ -47,8 +47,9 @@ export function appendNote(body: FountainBody, text: string): void {
 }
 
 function appendHeading(body: FountainBody, markup: string): void {
-  const sceneNumber = SCENE_NUMBER_PATTERN.exec(markup)?.[1];
-  const { text } = appendParagraph(body, 'heading', markup.replace(SCENE_NUMBER_PATTERN, ''));
+  const match = SCENE_NUMBER_PATTERN.exec(markup);
+  const sceneNumber = match?.[1];
+  const { text } = appendParagraph(body, 'heading', markup.slice(0, match?.index));
   if (sceneNumber && text !== '') body.sceneNumbers.set(body.paragraphs.length - 1, sceneNumber);
 }
 
@@ -65,18 +66,18 @@ function appendSpeech(body: FountainBody, cueMarkup: string, lines: string[]): v
   );
   if (isDualDialogue) cue.isDualDialogue = true;
 
-  let dialogueLines: string[] = [];
+  let dialogue = '';
   for (const rawLine of lines) {
     const line = rawLine.trim();
     if (rawLine !== CONNECTOR_LINE && !isParentheticalLine(line)) {
-      dialogueLines.push(convertLyric(line));
+      dialogue += dialogue === '' ? convertLyric(line) : `\n${convertLyric(line)}`;
       continue;
     }
-    appendParagraph(body, 'dialogue', dialogueLines.join('\n'));
+    appendParagraph(body, 'dialogue', dialogue);
     appendParagraph(body, 'parenthetical', line);
-    dialogueLines = [];
+    dialogue = '';
   }
-  appendParagraph(body, 'dialogue', dialogueLines.join('\n'));
+  appendParagraph(body, 'dialogue', dialogue);
 }
 
 /** Lyrics have no element type, so they become italic text. */
@@ -86,19 +87,18 @@ function convertLyric(line: string): string {
 
 /** Appends `line` if it is a complete element or outline line, and returns whether it was. */
 function parseSingleLine(body: FountainBody, line: string, isLastLine: boolean): boolean {
-  if (PAGE_BREAK_PATTERN.test(line)) {
-    body.pageStartIndexes.push(body.paragraphs.length);
-  } else if (line.startsWith('=')) {
-    appendNote(body, line.slice(1));
+  if (line.startsWith('=')) {
+    if (PAGE_BREAK_PATTERN.test(line)) body.pageStartIndexes.push(body.paragraphs.length);
+    else appendNote(body, line.slice(1));
   } else if (line.startsWith('#')) {
     body.sectionStartIndexes.push(body.paragraphs.length);
   } else if (line.startsWith('>') && endsWithUnescaped(line, '<')) {
     appendParagraph(body, 'action', line.slice(1, -1).trim()).alignment = 'center';
   } else if (line.startsWith('>')) {
     appendParagraph(body, 'transition', line.slice(1));
-  } else if (FORCED_HEADING_PATTERN.test(line)) {
+  } else if (line.startsWith('.') && FORCED_HEADING_PATTERN.test(line)) {
     appendHeading(body, line.slice(1));
-  } else if (isHeadingLine(parseMarkup(body, line).text)) {
+  } else if (isHeadingLine(startsWithEmphasis(line) ? parseMarkup(body, line).text : line)) {
     appendHeading(body, line);
   } else if (isLastLine && isTransitionLine(line)) {
     appendParagraph(body, 'transition', line);
@@ -108,16 +108,21 @@ function parseSingleLine(body: FountainBody, line: string, isLastLine: boolean):
   return true;
 }
 
+/** Removes the forcing mark. Indentation stays unless it precedes that mark. */
+function readActionLine(rawLine = ''): string {
+  const line = rawLine.trim();
+  return line.startsWith('!') ? line.slice(1) : convertLyric(rawLine.trimEnd());
+}
+
 /** Appends the action that starts at `startIndex` and returns the index of the line after it. */
 function parseAction(body: FountainBody, lines: string[], startIndex: number): number {
+  let markup = readActionLine(lines[startIndex]);
   let endIndex = startIndex + 1;
   while (endIndex < lines.length && !STANDALONE_LINE_PATTERN.test(lines[endIndex] ?? '')) {
+    markup += `\n${readActionLine(lines[endIndex])}`;
     endIndex += 1;
   }
-  const actionLines = lines
-    .slice(startIndex, endIndex)
-    .map(line => convertLyric(line.trimEnd()).replace(/^\s*!/, ''));
-  appendParagraph(body, 'action', actionLines.join('\n'));
+  appendParagraph(body, 'action', markup);
   return endIndex;
 }
 

@@ -15,8 +15,8 @@ function parseBody({ lines, notes }: SourceLines, startLineIndex: number): Fount
   let noteIndex = 0;
   let blockStart = startLineIndex;
   while (blockStart <= lines.length) {
-    const blankLineIndex = lines.indexOf('', blockStart);
-    const blockEnd = blankLineIndex === -1 ? lines.length : blankLineIndex;
+    let blockEnd = blockStart;
+    while (blockEnd < lines.length && lines[blockEnd] !== '') blockEnd += 1;
     parseBlock(body, lines.slice(blockStart, blockEnd));
     for (let note = notes[noteIndex]; note && note.lineIndex <= blockEnd; note = notes[noteIndex]) {
       appendNote(body, note.text);

@@ -27,7 +27,7 @@ const OPENER_PATTERN = /\\.|\[\[|\/\*/g;
 function splitLines(source: string): string[] {
   const rawLines = source.split(source.includes('\r') ? /\r\n?|\n/ : '\n');
   // In a file where every line has trailing spaces, two spaces are not a connector.
-  const hasConnectors = rawLines.slice(0, -1).includes('');
+  const hasConnectors = rawLines.lastIndexOf('', -2) !== -1;
   return rawLines.map(line => (hasConnectors && line === CONNECTOR_LINE ? line : line.trimEnd()));
 }
 

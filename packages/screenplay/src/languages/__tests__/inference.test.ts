@@ -39,6 +39,16 @@ describe('inferScriptLanguage', () => {
     expect(inferScriptLanguage(elements)).toEqual({ language, bilingual: false });
   });
 
+  it('reads a Spanish script that opens with English paragraphs as Spanish', () => {
+    const elements = Array.from({ length: 200 }, (_, index) =>
+      buildAction({
+        text: index < 20 ? 'She opens the door and waits.' : 'Ella abre la puerta y espera.',
+      }),
+    );
+
+    expect(inferScriptLanguage(elements).language).toBe('es');
+  });
+
   it('marks Arabic speeches in English action as bilingual', () => {
     const elements = [
       buildAction(),

@@ -24,6 +24,11 @@ function listFirstPageLines(...args: Parameters<typeof buildDocument>) {
   return paginateScript(buildDocument(...args)).pages[0]!.lines;
 }
 
+/** Leaves out the remainders that are wrapped again after a page break. */
+function listWrappedTexts() {
+  return vi.mocked(wrapText).mock.calls.flatMap(([text, , offset]) => (offset ? [] : [text]));
+}
+
 describe('line positions', () => {
   it('sets dual dialogue side by side', () => {
     const lines = listFirstPageLines([
@@ -101,8 +106,17 @@ describe('pagination after an edit', () => {
 
     paginateScript({ ...document, elements: document.elements.with(1, buildAction()) });
 
-    const wholeElementCalls = vi.mocked(wrapText).mock.calls.filter(([, , offset]) => !offset);
-    expect(wholeElementCalls.map(([text]) => text)).toEqual(['He runs.']);
+    expect(listWrappedTexts()).toEqual(['He runs.']);
+  });
+
+  it('wraps no moved element again', () => {
+    const document = generateScript({ pageCount: 10 });
+    paginateScript(document);
+    vi.mocked(wrapText).mockClear();
+
+    paginateScript({ ...document, elements: [buildAction(), ...document.elements].reverse() });
+
+    expect(listWrappedTexts()).toEqual(['He runs.']);
   });
 });
 
