@@ -5,6 +5,10 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { APP_DIRECTORY, runExpo } from '../runExpo';
 
+/** Compiling to bytecode catches syntax that Hermes lacks. Its Linux compiler is x64 only. */
+const BYTECODE_ARGUMENTS =
+  process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
 function listBundledSources(platform) {
   const directory = path.join(APP_DIRECTORY, 'dist/_expo/static/js', platform);
   const sourceMapNames = readdirSync(directory).filter(name => name.endsWith('.map'));
@@ -14,7 +18,7 @@ function listBundledSources(platform) {
 }
 
 beforeAll(() => {
-  runExpo(['expo', 'export', '-p', 'android', '-p', 'ios', '--source-maps', '--no-bytecode']);
+  runExpo(['expo', 'export', '-p', 'android', '-p', 'ios', '--source-maps', ...BYTECODE_ARGUMENTS]);
 });
 
 describe.each(['android', 'ios'])('the production bundle for %s', platform => {
