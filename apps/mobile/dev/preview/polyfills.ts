@@ -1,5 +1,7 @@
 import { TextInput } from 'react-native';
 
+const MAX_TAP_DISTANCE = 8;
+
 /** Adds the native behaviour that react-native-web lacks and the app relies on. */
 export function installPreviewPolyfills(): void {
   // The bottom sheet's text input calls this on blur.
@@ -24,6 +26,22 @@ export function installPreviewPolyfills(): void {
   HTMLElement.prototype.focus = function focusWithoutScrolling(): void {
     focus.call(this, { preventScroll: true });
   };
+
+  // On a phone, a drag that starts on a control does not also press it.
+  let pointerDownY = 0;
+  document.addEventListener('pointerdown', event => (pointerDownY = event.clientY), {
+    capture: true,
+  });
+  document.addEventListener(
+    'click',
+    event => {
+      const isPointerClick = event.detail > 0;
+      if (isPointerClick && Math.abs(event.clientY - pointerDownY) > MAX_TAP_DISTANCE) {
+        event.stopPropagation();
+      }
+    },
+    { capture: true },
+  );
 
   // On a phone, pressing a control does not take the focus from the text input.
   document.addEventListener('mousedown', event => {

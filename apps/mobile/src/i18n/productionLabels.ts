@@ -4,12 +4,17 @@ import { formatDate, parseIsoDate } from './dates';
 import { i18n } from './i18n';
 
 export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  // Without the right-to-left mark, neighbouring Latin details merge into one left-to-right run.
+  return details.filter(Boolean).join(i18n.dir() === 'rtl' ? '\u200F · ' : ' · ');
+}
+
+export function describeCamera({ camera }: Shot): string {
+  return camera && i18n.t('production:shots.cameraName', { camera });
 }
 
 /** Names the camera and the lens of a shot. Empty when it has neither. */
-export function describeSetup({ camera, lens }: Shot): string {
-  return joinDetails([camera && i18n.t('production:shots.cameraName', { camera }), lens]);
+export function describeSetup(shot: Shot): string {
+  return joinDetails([describeCamera(shot), shot.lens]);
 }
 
 export function formatDayAndMonth(isoDate: string): string {

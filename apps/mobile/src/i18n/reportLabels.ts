@@ -13,7 +13,7 @@ import {
 } from '@fanoos/screenplay';
 
 import { i18n } from './i18n';
-import { describeSetup, formatFullDate } from './productionLabels';
+import { describeCamera, formatFullDate } from './productionLabels';
 import { getRevisionName } from './revisionName';
 
 const t = i18n.getFixedT(null, 'production');
@@ -50,12 +50,12 @@ export function getDailyLogLabels(log: DailyLog): DailyLogLabels {
       { label: t('totals.cameraRolls'), value: totals.cameraRolls.join(', ') || EMPTY_VALUE },
       { label: t('totals.soundRolls'), value: totals.soundRolls.join(', ') || EMPTY_VALUE },
     ],
-    describeSetup,
+    describeCamera,
   };
 }
 
 export function getLinedScriptLabels(): LinedScriptLabels {
-  return { name: t('reports.linedScript'), describeSetup };
+  return { name: t('reports.linedScript'), describeCamera };
 }
 
 export function getBreakdownLabels(

@@ -40,7 +40,7 @@ export function DeskHeader({ scene, isCompact, controls }: DeskHeaderProps): Rea
             {joinDetails([script.title, revision && getRevisionName(revision)])}
           </AppText>
         </View>
-        {!isCompact && <SceneStrip scene={scene} />}
+        {!isCompact && <SceneStrip isEndAligned scene={scene} />}
         {controls}
       </View>
       {isCompact && (

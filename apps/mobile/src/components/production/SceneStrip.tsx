@@ -23,8 +23,13 @@ function listNearbyScenes(scenes: SceneEntry[], scene: SceneEntry, count: number
   return scenes.slice(start, start + count);
 }
 
+interface SceneStripProps {
+  scene: SceneEntry;
+  isEndAligned?: boolean;
+}
+
 /** As many scenes around `scene` as fit, and a search of all the others. */
-export function SceneStrip({ scene }: { scene: SceneEntry }): ReactElement {
+export function SceneStrip({ scene, isEndAligned }: SceneStripProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['production', 'common']);
   const dispatch = useAppDispatch();
@@ -37,7 +42,10 @@ export function SceneStrip({ scene }: { scene: SceneEntry }): ReactElement {
   );
 
   return (
-    <View style={styles.strip} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={[styles.strip, isEndAligned && styles.endAligned]}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       {listNearbyScenes(scenes, scene, tileCount).map(({ id, number }) => (
         <Touchable
           key={id}
@@ -68,6 +76,7 @@ export function SceneStrip({ scene }: { scene: SceneEntry }): ReactElement {
 
 const useStyles = createStyleHook(({ colors }) => ({
   strip: { flex: 4, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  endAligned: { justifyContent: 'flex-end' },
   tile: {
     width: TILE_WIDTH,
     height: SIZES.touchTarget,

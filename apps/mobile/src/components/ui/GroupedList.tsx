@@ -1,11 +1,12 @@
 import { RADII, SPACING } from '@fanoos/design-tokens';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/theme';
 
 interface GroupedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   renderRow: (item: Item, index: number) => ReactElement;
 }

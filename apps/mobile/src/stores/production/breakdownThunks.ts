@@ -8,7 +8,7 @@ import {
 import { i18n } from '../../i18n/i18n';
 import type { AppThunk } from '../store';
 import { selectDeskScene } from './deskSelectors';
-import { saveEntry, showEntryUndoToast } from './deskThunks';
+import { saveEntry, showDeskUndoToast } from './deskThunks';
 
 export function addBreakdownItems(newItems: readonly BreakdownSuggestion[]): AppThunk {
   return (dispatch, getState, { createId }) => {
@@ -23,10 +23,7 @@ export function removeBreakdownEntry({ label, items }: BreakdownEntry): AppThunk
   return dispatch => {
     const itemIds = items.map(item => item.id);
     dispatch(saveEntry(data => deleteBreakdownItems(data, itemIds)));
-    dispatch(
-      showEntryUndoToast(i18n.t('production:breakdown.removed', { label }), data =>
-        items.reduce(saveBreakdownItem, data),
-      ),
-    );
+    const restoreItems = saveEntry(data => items.reduce(saveBreakdownItem, data));
+    dispatch(showDeskUndoToast(i18n.t('production:breakdown.removed', { label }), restoreItems));
   };
 }

@@ -71,11 +71,12 @@ export function applyTypedEntry(edit: ProductionEdit): AppThunk {
   };
 }
 
-export function showEntryUndoToast(message: string, undoEdit: ProductionEdit): AppThunk {
+/** The toast's Undo does nothing once another script is open. */
+export function showDeskUndoToast(message: string, undoChange: AppThunk): AppThunk {
   return (dispatch, getState) => {
     const scriptId = selectOpenScript(getState()).id;
     const onPress = (): void => {
-      if (getState().openScript?.id === scriptId) dispatch(saveEntry(undoEdit));
+      if (getState().openScript?.id === scriptId) dispatch(undoChange);
     };
     showToast({ tone: 'success', message, action: { label: i18n.t('actions.undo'), onPress } });
   };

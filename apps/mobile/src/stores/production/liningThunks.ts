@@ -27,7 +27,7 @@ import {
   selectShotColor,
   selectUnattachedLines,
 } from './deskSelectors';
-import { saveEntry, showEntryUndoToast } from './deskThunks';
+import { saveEntry, showDeskUndoToast } from './deskThunks';
 import { deskViewChanged, scriptSelectionReplaced, type LiningTool } from './deskViewSlice';
 
 /** A drag or a pair of taps. The indexes are those of elements within the desk's scene. */
@@ -74,12 +74,13 @@ function drawLine(elementIds: string[]): AppThunk {
     };
     dispatch(saveEntry(data => saveCoverageLine(saveShot(data, shot), line)));
     dispatch(scriptSelectionReplaced({ selectedLineId: line.id }));
+    const undoDrawing = saveEntry(data =>
+      linkedShot || listShotTakes(data, shot.id).length > 0
+        ? deleteCoverageLine(data, line.id)
+        : deleteShot(data, shot.id),
+    );
     dispatch(
-      showEntryUndoToast(i18n.t('production:lining.drawn', { code: shot.code }), data =>
-        linkedShot || listShotTakes(data, shot.id).length > 0
-          ? deleteCoverageLine(data, line.id)
-          : deleteShot(data, shot.id),
-      ),
+      showDeskUndoToast(i18n.t('production:lining.drawn', { code: shot.code }), undoDrawing),
     );
   };
 }
@@ -120,10 +121,7 @@ export function removeLine(line: CoverageLine): AppThunk {
     const index = selectProductionData(getState()).coverageLines.indexOf(line);
     dispatch(scriptSelectionReplaced({}));
     dispatch(saveEntry(data => deleteCoverageLine(data, line.id)));
-    dispatch(
-      showEntryUndoToast(i18n.t('production:lining.deleted'), data =>
-        restoreCoverageLine(data, line, index),
-      ),
-    );
+    const restoreLine = saveEntry(data => restoreCoverageLine(data, line, index));
+    dispatch(showDeskUndoToast(i18n.t('production:lining.deleted'), restoreLine));
   };
 }

@@ -5,13 +5,20 @@ import type { AppThunk } from '../store';
 import { selectDeskScene, selectOpenShot, selectShootDate, selectShotTakes } from './deskSelectors';
 import { applyTypedEntry, saveEntry, updateDeskSession } from './deskThunks';
 import { deskViewChanged, scriptSelectionReplaced } from './deskViewSlice';
-import { discardTakeDrafts } from './takeThunks';
+import { removeTakeDrafts } from './takeThunks';
 
 /** Opens the takes of `shotId`, or the list of shots for null. */
 export function openShot(shotId: string | null): AppThunk {
   return dispatch => {
     dispatch(updateDeskSession({ shotId }));
-    dispatch(deskViewChanged({ tab: 'shots', isEditingShot: false, isScriptExpanded: false }));
+    dispatch(
+      deskViewChanged({
+        tab: 'shots',
+        isEditingShot: false,
+        editedTakeId: null,
+        isScriptExpanded: false,
+      }),
+    );
   };
 }
 
@@ -39,7 +46,7 @@ export function changeOpenShot(fields: Partial<Shot>): AppThunk {
 export function removeShot(shotId: string): AppThunk {
   return (dispatch, getState) => {
     const takeIds = selectShotTakes(getState(), shotId).map(take => take.id);
-    dispatch(discardTakeDrafts([shotId, ...takeIds]));
+    dispatch(removeTakeDrafts([shotId, ...takeIds]));
     dispatch(openShot(null));
     dispatch(scriptSelectionReplaced({}));
     dispatch(saveEntry(data => deleteShot(data, shotId)));

@@ -7,9 +7,10 @@ import {
   type TakeDraft,
 } from '@fanoos/screenplay';
 
+import { i18n } from '../../i18n/i18n';
 import type { AppThunk } from '../store';
 import { selectDeskSession } from './deskSelectors';
-import { saveEntry, updateDeskSession } from './deskThunks';
+import { saveEntry, showDeskUndoToast, updateDeskSession } from './deskThunks';
 import { deskViewChanged } from './deskViewSlice';
 import { selectTakeForm } from './takeFormSelectors';
 
@@ -22,12 +23,23 @@ export function changeTakeDraft(draftId: string, fields: Partial<TakeDraft>): Ap
 }
 
 /** Also returns the form to the next take. */
-export function discardTakeDrafts(draftIds: readonly string[]): AppThunk {
+export function removeTakeDrafts(draftIds: readonly string[]): AppThunk {
   return (dispatch, getState) => {
     const entries = Object.entries(selectDeskSession(getState()).takeDrafts);
     const takeDrafts = Object.fromEntries(entries.filter(([id]) => !draftIds.includes(id)));
     dispatch(updateDeskSession({ takeDrafts }));
     dispatch(deskViewChanged({ editedTakeId: null }));
+  };
+}
+
+/** Empties the form, and offers to bring back what was typed. */
+export function discardTakeForm(draftId: string): AppThunk {
+  return (dispatch, getState) => {
+    const typedFields = selectDeskSession(getState()).takeDrafts[draftId];
+    dispatch(removeTakeDrafts([draftId]));
+    if (!typedFields) return;
+    const message = i18n.t('production:takes.discarded');
+    dispatch(showDeskUndoToast(message, changeTakeDraft(draftId, typedFields)));
   };
 }
 
@@ -38,7 +50,7 @@ export function submitTakeForm(shot: Shot): AppThunk {
     if (!fields) return;
     const createdAt = clock.getNow().toISOString();
     const take = { ...(editedTake ?? { id: createId(), shotId: shot.id, createdAt }), ...fields };
-    dispatch(discardTakeDrafts([draftId]));
+    dispatch(removeTakeDrafts([draftId]));
     // Storing the day with its first take fixes its number.
     dispatch(
       saveEntry(data => saveShootDay(saveTake(data, take), getShootDay(data, take.shootDate))),
@@ -48,7 +60,7 @@ export function submitTakeForm(shot: Shot): AppThunk {
 
 export function removeTake(takeId: string): AppThunk {
   return dispatch => {
-    dispatch(discardTakeDrafts([takeId]));
+    dispatch(removeTakeDrafts([takeId]));
     dispatch(saveEntry(data => deleteTake(data, takeId)));
   };
 }

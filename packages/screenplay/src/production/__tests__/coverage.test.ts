@@ -13,9 +13,12 @@ import {
   getNextCoverageColor,
   listCoverageSpans,
   resizeCoverageLine,
+  restoreCoverageLine,
   sliceElementIds,
+  sliceWholeSpeechIds,
   toggleOffCamera,
 } from '../coverage';
+import { listCoverageStretches } from '../coveragePath';
 
 const sceneElements = [
   buildHeading({ id: 'scene' }),
@@ -68,4 +71,28 @@ it('picks a colour that the scene does not use yet', () => {
   const data = buildProductionData({ coverageLines: [buildCoverageLine({ color: '#111111' })] });
 
   expect(getNextCoverageColor(data, 'scene', ['#111111', '#222222'])).toBe('#222222');
+});
+
+it.each([1, 2])('extends element %i to its whole speech', index => {
+  expect(sliceWholeSpeechIds(sceneElements, index, index)).toEqual(['cue-1', 'dialogue-1']);
+});
+
+it('does not restore a line whose shot was deleted', () => {
+  expect(restoreCoverageLine(buildProductionData(), masterLine, 0).coverageLines).toEqual([]);
+});
+
+it('draws one wave over a speech and gives the space before it to the straight stretch', () => {
+  const line = { offCameraElementIds: ['cue', 'dialogue'] };
+  const extents = [
+    { elementId: 'action', top: 0, bottom: 20 },
+    { elementId: 'cue', top: 30, bottom: 50 },
+    { elementId: 'dialogue', top: 50, bottom: 70 },
+    { elementId: 'transition', top: 80, bottom: 100 },
+  ];
+
+  expect(listCoverageStretches(line, extents)).toEqual([
+    { top: 0, bottom: 30, isOffCamera: false },
+    { top: 30, bottom: 70, isOffCamera: true },
+    { top: 70, bottom: 100, isOffCamera: false },
+  ]);
 });

@@ -65,6 +65,13 @@ describe('buildDailyLog', () => {
     );
   });
 
+  it('lists a planned shot without counting it', () => {
+    expect(buildLog([])).toMatchObject({
+      scenes: [{ shots: [{ code: '1' }] }],
+      totals: { sceneCount: 0, eighths: 0, setupCount: 0 },
+    });
+  });
+
   it('lists each roll once', () => {
     const takes = ['A001', '', 'A001', 'A002'].map(cameraRoll => buildTake({ cameraRoll }));
 

@@ -20,7 +20,11 @@ export interface BreakdownLabels extends ReportHeader {
   describeScene: (scene: SceneEntry) => string;
 }
 
-function buildEntryRows(groups: readonly BreakdownGroup[], labels: BreakdownLabels): TableRow[] {
+function buildEntryRows(
+  groups: readonly BreakdownGroup[],
+  labels: BreakdownLabels,
+  { listsScenes }: { listsScenes: boolean },
+): TableRow[] {
   return groups.flatMap(({ category, entries }) =>
     entries.map(({ label, sceneNumbers }): TableRow => ({
       kind: 'data',
@@ -31,7 +35,7 @@ function buildEntryRows(groups: readonly BreakdownGroup[], labels: BreakdownLabe
           dotColor: labels.categoryColors[category],
         },
         { text: label },
-        { text: sceneNumbers.join(', '), width: SCENES_WIDTH },
+        { text: listsScenes ? sceneNumbers.join(', ') : '', width: SCENES_WIDTH },
       ],
     })),
   );
@@ -42,7 +46,7 @@ function buildSceneRows(
   data: ProductionData,
   labels: BreakdownLabels,
 ): TableRow[] {
-  const entryRows = buildEntryRows(groupBreakdown(data, [scene]), labels);
+  const entryRows = buildEntryRows(groupBreakdown(data, [scene]), labels, { listsScenes: false });
   if (entryRows.length === 0) return [];
   const cells = [
     { text: scene.number, width: SCENE_NUMBER_WIDTH, isBold: true },
@@ -67,7 +71,7 @@ export function buildBreakdownReport(
     ],
     rows: [
       { kind: 'section', cells: [{ text: labels.wholeScript, isBold: true }] },
-      ...buildEntryRows(groupBreakdown(data, scenes), labels),
+      ...buildEntryRows(groupBreakdown(data, scenes), labels, { listsScenes: true }),
       ...scenes.flatMap(scene => buildSceneRows(scene, data, labels)),
     ],
   });

@@ -7,7 +7,8 @@ import type { TableCell, TableRow } from './tableLayout';
 import { buildTableReport, type ReportFact, type ReportHeader } from './tableReport';
 
 const CODE_WIDTH = 40;
-const SETUP_WIDTH = 140;
+const CAMERA_WIDTH = 60;
+const LENS_WIDTH = 80;
 
 /** Widths are in points. The comment takes the rest. */
 const TAKE_COLUMNS = [
@@ -33,8 +34,7 @@ export interface DailyLogLabels extends ReportHeader {
   editorNotes: string;
   totalsTitle: string;
   totals: ReportFact[];
-  /** Names a shot's camera and lens. */
-  describeSetup: (shot: Shot) => string;
+  describeCamera: (shot: Shot) => string;
 }
 
 function buildTakeRow(take: DailyLogTake, labels: DailyLogLabels): TableRow {
@@ -63,7 +63,8 @@ function buildTakeRow(take: DailyLogTake, labels: DailyLogLabels): TableRow {
 function buildShotRows(shot: DailyLogShot, labels: DailyLogLabels): TableRow[] {
   const cells = [
     { text: shot.code, width: CODE_WIDTH, isBold: true },
-    { text: labels.describeSetup(shot), width: SETUP_WIDTH },
+    { text: labels.describeCamera(shot), width: CAMERA_WIDTH },
+    { text: shot.lens, width: LENS_WIDTH },
     { text: shot.description },
   ];
   const takeRows = shot.takes.map(take => buildTakeRow(take, labels));
@@ -98,7 +99,7 @@ export function buildDailyLogReport(
 ): PrintDocument {
   const notes = log.editorNotes.trim();
   const totalRows = labels.totals.map(({ label, value }) => [
-    { text: label, width: CODE_WIDTH + SETUP_WIDTH },
+    { text: label, width: CODE_WIDTH + CAMERA_WIDTH + LENS_WIDTH },
     { text: value, isBold: true },
   ]);
   const report = buildTableReport(script, labels, {

@@ -1,7 +1,7 @@
 import { SPACING } from '@fanoos/design-tokens';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { describeShootDay, formatDayAndMonth } from '../../../i18n/productionLabels';
@@ -38,17 +38,22 @@ export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElem
         label={t('log.pickDate')}
         onPress={() => setIsCalendarOpen(true)}
       />
-      <ScrollView horizontal role="radiogroup" contentContainerStyle={styles.row}>
-        {listedDates.map(listedDate => (
+      <FlatList
+        horizontal
+        role="radiogroup"
+        data={listedDates}
+        keyExtractor={listedDate => listedDate}
+        windowSize={3}
+        contentContainerStyle={styles.row}
+        renderItem={({ item: listedDate }) => (
           <Chip
-            key={listedDate}
             role="radio"
             label={describeDate(listedDate)}
             isSelected={listedDate === date}
             onPress={() => onChange(listedDate)}
           />
-        ))}
-      </ScrollView>
+        )}
+      />
       {isCalendarOpen && (
         <Sheet title={t('log.pickDate')} onClose={() => setIsCalendarOpen(false)}>
           <ShootCalendar date={date} onChange={chooseDate} />

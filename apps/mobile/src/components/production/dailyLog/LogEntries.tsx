@@ -1,6 +1,7 @@
 import { SPACING } from '@fanoos/design-tokens';
 import type { DailyLog, DailyLogScene, DailyLogShot, DailyLogTake } from '@fanoos/screenplay';
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,6 +43,12 @@ function renderEntry({ type, record }: LogEntry): ReactElement {
 /** The day's scenes, shots and takes in shooting order. */
 export function LogEntries({ log }: { log: DailyLog }): ReactElement {
   const { t } = useTranslation('production');
+  const listRef = useRef<FlashListRef<LogEntry>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [log.date]);
+
   if (log.scenes.length === 0) {
     return (
       <EmptyState
@@ -69,8 +76,7 @@ export function LogEntries({ log }: { log: DailyLog }): ReactElement {
 
   return (
     <GroupedList
-      // Another day starts at its top.
-      key={log.date}
+      ref={listRef}
       items={listLogEntries(log)}
       keyExtractor={entry => entry.record.id}
       getItemType={entry => entry.type}

@@ -1,5 +1,5 @@
 import type { CoverageSpan, Direction, ElementExtent } from '@fanoos/screenplay';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -40,17 +40,19 @@ export function LaneGutter({ layout, direction, extents, drag }: LaneGutterProps
 
   const activeLane = stroke?.tool === 'draw' ? spans.length : (selectedSpan?.lane ?? 0);
   const activeLaneOffset = Math.max(0, getLaneLeft(activeLane) + laneWidth - gutterWidth);
-  useEffect(() => {
+  const revealActiveLane = useCallback(() => {
     scrollRef.current?.scrollTo({ x: activeLaneOffset, animated: false });
   }, [activeLaneOffset]);
+  useEffect(revealActiveLane, [revealActiveLane]);
 
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       persistentScrollbar
+      onContentSizeChange={revealActiveLane}
       keyboardShouldPersistTaps="handled"
-      scrollEnabled={laneCount * laneWidth > gutterWidth}
+      alwaysBounceHorizontal={false}
       contentContainerStyle={{ width: laneCount * laneWidth }}
     >
       {spans.map(span => (

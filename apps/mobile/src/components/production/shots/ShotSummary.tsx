@@ -9,23 +9,24 @@ import { ShotBadge } from './ShotBadge';
 
 interface ShotSummaryProps {
   shot: Shot;
-  /** Follows the camera and the lens. */
+  /** Follows the camera and the lens, and wraps as a whole. */
   detail?: string;
+  numberOfLines?: number;
 }
 
 /** A shot's code, description and setup, as children of a row. */
-export function ShotSummary({ shot, detail }: ShotSummaryProps): ReactElement {
+export function ShotSummary({ shot, detail, numberOfLines }: ShotSummaryProps): ReactElement {
   const { t } = useTranslation('production');
-  const details = joinDetails([describeSetup(shot), detail]);
+  const details = joinDetails([describeSetup(shot), detail?.replaceAll(' ', '\u00A0')]);
   return (
     <>
       <ShotBadge shot={shot} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={numberOfLines}>
           {shot.description.trim() || t('shots.name', { code: shot.code })}
         </AppText>
         {details !== '' && (
-          <AppText variant="metadata" color="tertiaryText" numberOfLines={2}>
+          <AppText variant="metadata" color="tertiaryText" numberOfLines={numberOfLines}>
             {details}
           </AppText>
         )}

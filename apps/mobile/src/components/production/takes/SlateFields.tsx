@@ -23,6 +23,11 @@ export function SlateChips({ draft, onOpenField }: SlateChipsProps): ReactElemen
   const { t } = useTranslation('production');
   return (
     <ChipGroup>
+      <Chip
+        label={t('takes.values.number', { value: draft.number })}
+        accessibilityLabel={t('takes.changeNumber')}
+        onPress={() => onOpenField('number')}
+      />
       {MEDIA_FIELDS.map(field => {
         const value = draft[field];
         return (

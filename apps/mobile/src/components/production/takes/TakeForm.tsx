@@ -8,7 +8,7 @@ import { useConfirm } from '../../../hooks/useConfirm';
 import { selectHasTakeDraft, selectTakeForm } from '../../../stores/production/takeFormSelectors';
 import {
   changeTakeDraft,
-  discardTakeDrafts,
+  discardTakeForm,
   removeTake,
   submitTakeForm,
 } from '../../../stores/production/takeThunks';
@@ -73,19 +73,12 @@ export function TakeForm({ shot }: { shot: Shot }): ReactElement {
   };
 
   const discardDraft = (): void => {
-    dispatch(discardTakeDrafts([draftId]));
+    dispatch(discardTakeForm(draftId));
     resetForm();
   };
 
   const commands = (
     <>
-      <IconButton
-        isPlain
-        icon="keypad-outline"
-        color="secondaryText"
-        label={t('takes.changeNumber')}
-        onPress={() => setOpenedField(openedField ? null : 'number')}
-      />
       {editedTake && <DeleteTakeButton take={editedTake} />}
       {(editedTake || hasTypedFields) && (
         <IconButton isPlain icon="close" label={t('takes.discard')} onPress={discardDraft} />

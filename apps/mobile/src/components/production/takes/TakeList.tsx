@@ -1,8 +1,8 @@
-import { SIZES, SPACING } from '@fanoos/design-tokens';
+import { RADII, SIZES, SPACING } from '@fanoos/design-tokens';
 import { togglePreferredTake, type Shot, type Take } from '@fanoos/screenplay';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import {
@@ -21,12 +21,20 @@ import { ListGroup } from '../../ui/ListGroup';
 import { Touchable } from '../../ui/Touchable';
 import { TakeSummary } from './TakeSummary';
 
+/** A narrower row uses smaller type, so that both timecodes stay on one line. */
+const MIN_FULL_ROW_WIDTH = 340;
+
 interface TakeRowProps {
   take: Take;
   isPreferred: boolean;
+  isCompact: boolean;
 }
 
-const TakeRow = memo(function TakeRow({ take, isPreferred }: TakeRowProps): ReactElement {
+const TakeRow = memo(function TakeRow({
+  take,
+  isPreferred,
+  isCompact,
+}: TakeRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
   const dispatch = useAppDispatch();
@@ -44,9 +52,9 @@ const TakeRow = memo(function TakeRow({ take, isPreferred }: TakeRowProps): Reac
         aria-label={t('takes.edit', { number })}
         accessibilityHint={joinDetails(hints)}
         onPress={() => dispatch(deskViewChanged({ editedTakeId: take.id }))}
-        style={styles.summary}
+        style={[styles.summary, isCompact && styles.compactSummary]}
       >
-        <TakeSummary take={take} detail={detail} />
+        <TakeSummary take={take} detail={detail} isCompact={isCompact} />
       </Touchable>
       <Touchable
         role="checkbox"
@@ -65,13 +73,19 @@ const TakeRow = memo(function TakeRow({ take, isPreferred }: TakeRowProps): Reac
   );
 });
 
-/** Takes the room that the form leaves, and scrolls to each take that is added. */
+/** Takes the room that the form leaves, and keeps the latest take in view. */
 export function TakeList({ shot }: { shot: Shot }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
   const takes = useAppSelector(state => selectShotTakes(state, shot.id));
   const scrollRef = useRef<ScrollView>(null);
   const revealedCount = useRef(0);
+  const [isCompact, setIsCompact] = useState(false);
+
+  const fitToLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    setIsCompact(nativeEvent.layout.width < MIN_FULL_ROW_WIDTH);
+    scrollRef.current?.scrollToEnd({ animated: false });
+  };
 
   const revealNewTake = (): void => {
     if (takes.length > revealedCount.current) scrollRef.current?.scrollToEnd({ animated: false });
@@ -82,6 +96,7 @@ export function TakeList({ shot }: { shot: Shot }): ReactElement {
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      onLayout={fitToLayout}
       onContentSizeChange={revealNewTake}
       style={styles.list}
     >
@@ -96,7 +111,12 @@ export function TakeList({ shot }: { shot: Shot }): ReactElement {
       ) : (
         <ListGroup>
           {takes.map(take => (
-            <TakeRow key={take.id} take={take} isPreferred={take.id === shot.preferredTakeId} />
+            <TakeRow
+              key={take.id}
+              take={take}
+              isPreferred={take.id === shot.preferredTakeId}
+              isCompact={isCompact}
+            />
           ))}
         </ListGroup>
       )}
@@ -105,7 +125,7 @@ export function TakeList({ shot }: { shot: Shot }): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  list: { flex: 1 },
+  list: { flex: 1, borderRadius: RADII.row },
   empty: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xxl },
   row: { flexDirection: 'row' },
   preferredRow: { backgroundColor: colors.accentTint },
@@ -117,5 +137,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
     paddingStart: SPACING.md,
   },
-  star: { width: SIZES.input, alignItems: 'center', justifyContent: 'center' },
+  compactSummary: { gap: SPACING.sm, paddingStart: SPACING.sm },
+  star: { width: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -26,7 +26,7 @@ export function TakeLogger({ shot }: { shot: Shot }): ReactElement {
           label={t('shots.showAll')}
           onPress={() => dispatch(openShot(null))}
         />
-        <ShotSummary shot={shot} detail={t('day.framesPerSecond', { rate })} />
+        <ShotSummary numberOfLines={1} shot={shot} detail={t('day.framesPerSecond', { rate })} />
         <IconButton
           icon="create-outline"
           label={t('shots.edit')}

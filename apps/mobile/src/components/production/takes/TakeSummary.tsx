@@ -11,6 +11,7 @@ import { Badge } from '../../ui/Badge';
 import type { Tone } from '../../ui/tones';
 
 const NUMBER_SIZE = 38;
+const COMPACT_NUMBER_SIZE = 30;
 
 const STATUS_TONES: Record<TakeStatus, Tone> = {
   good: 'success',
@@ -22,22 +23,29 @@ interface TakeSummaryProps {
   take: Take;
   /** A line of metadata below the comment. */
   detail: string;
+  isCompact?: boolean;
 }
 
 /** A take's number, timecode, status and comment, as children of a row. */
-export function TakeSummary({ take, detail }: TakeSummaryProps): ReactElement {
+export function TakeSummary({ take, detail, isCompact }: TakeSummaryProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
   const timecodeRange = formatTimecodeRange(take);
   return (
     <>
-      <View style={[styles.number, isCircledTake(take) ? styles.circled : styles.uncircled]}>
+      <View
+        style={[
+          styles.number,
+          isCompact && styles.compactNumber,
+          isCircledTake(take) ? styles.circled : styles.uncircled,
+        ]}
+      >
         <AppText variant="numeric">{take.number}</AppText>
       </View>
       <View style={styles.texts}>
         <View style={styles.firstLine}>
           {timecodeRange ? (
-            <AppText variant="numeric" style={styles.timecodes}>
+            <AppText variant={isCompact ? 'metadata' : 'numeric'} style={styles.timecodes}>
               {timecodeRange}
             </AppText>
           ) : (
@@ -70,6 +78,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
+  compactNumber: { minWidth: COMPACT_NUMBER_SIZE, minHeight: COMPACT_NUMBER_SIZE },
   circled: { borderWidth: 2, borderColor: colors.successText },
   uncircled: { backgroundColor: colors.controlBackground },
   texts: { flex: 1, gap: 2 },
