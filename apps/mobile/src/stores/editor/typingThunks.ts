@@ -9,7 +9,7 @@ import {
 } from '@fanoos/screenplay';
 
 import { editDocument, type Edit } from '../openScript/editThunks';
-import { selectCaretElement } from '../openScript/openScriptSelectors';
+import { selectCaretElement, selectElement } from '../openScript/openScriptSelectors';
 import type { AppThunk } from '../store';
 import { selectPassageRange, selectSelection } from './editorSelectors';
 import { focusRequested, focusSettled, inputBlurred, selectionChanged } from './editorSlice';
@@ -45,6 +45,20 @@ export function changeText(text: string): AppThunk {
   return applyTyping((document, caret, createId) =>
     changeElementText(document, caret, text, createId),
   );
+}
+
+/** Changes an element that the caret has left, unless it no longer holds `oldText`. */
+export function correctText(elementId: string, oldText: string, text: string): AppThunk {
+  return (dispatch, getState) => {
+    if (selectElement(getState(), elementId)?.text !== oldText) return;
+    const position = { elementId, offset: 0 };
+    dispatch(
+      editDocument(
+        (document, _caret, createId) =>
+          changeElementText(document, position, text, createId).document,
+      ),
+    );
+  };
 }
 
 /** Replaces the selection as a keyboard would, for keys that the selected input did not receive. */

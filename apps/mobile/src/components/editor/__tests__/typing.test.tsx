@@ -6,7 +6,7 @@ import {
   buildHeading,
 } from '@fanoos/screenplay/test-utils';
 import { FlashList } from '@shopify/flash-list';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getElementPairs } from '../../../test-utils/elementQueries';
 import {
@@ -47,6 +47,19 @@ describe('Enter', () => {
     expect(getElementPairs(store)).toEqual([
       ['action', 'He '],
       ['action', 'runs.'],
+    ]);
+  });
+
+  it('applies a late autocorrection to the element that it left', async () => {
+    const { store } = await renderAction();
+    delayFocusTransfer(100);
+    await typeKeys('\n');
+
+    fireEvent.changeText(screen.getByDisplayValue('He runs.'), 'He ruins.');
+
+    expect(getElementPairs(store)).toEqual([
+      ['action', 'He ruins.'],
+      ['action', ''],
     ]);
   });
 
