@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 const MAX_TAP_DISTANCE = 8;
 
@@ -21,12 +21,6 @@ export function installPreviewPolyfills(): void {
     { capture: true },
   );
 
-  // A native input does not scroll a sheet that is still sliding in.
-  const { focus } = HTMLElement.prototype;
-  HTMLElement.prototype.focus = function focusWithoutScrolling(): void {
-    focus.call(this, { preventScroll: true });
-  };
-
   // On a phone, a drag that starts on a control does not also press it.
   let pointerDownY = 0;
   document.addEventListener('pointerdown', event => (pointerDownY = event.clientY), {
@@ -42,6 +36,9 @@ export function installPreviewPolyfills(): void {
     },
     { capture: true },
   );
+
+  // The browser has no back button to take over, and react-native-web logs an error for each try.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
 
   // On a phone, pressing a control does not take the focus from the text input.
   document.addEventListener('mousedown', event => {
