@@ -18,7 +18,7 @@ export interface ParsedNote {
   text: string;
 }
 
-/** What a parser reads from a file, before ids and languages are assigned. */
+/** What a parser reads from a file, before ids, languages and number locks are assigned. */
 export interface ParsedScript {
   paragraphs: ParsedParagraph[];
   /** By the paragraph index of the heading. */

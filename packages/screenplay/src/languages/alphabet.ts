@@ -8,7 +8,7 @@ export type Alphabet = Language | null;
 const LATIN_LETTER = /[A-Za-zÀ-ÖØ-öø-ž]/;
 const NON_LATIN_CHARACTER = /[\u0900-\u097F\u0400-\u04FF\u0620-\u06FF]/;
 
-/** `otherLetter` covers the other alphabets in few ranges, which are faster to test than exact ones. */
+/** `otherLetter` matches at least the other alphabets. A few wide ranges are fastest to test. */
 const NON_LATIN_ALPHABETS: { language: Language; word: RegExp; otherLetter: RegExp }[] = [
   { language: 'ar', word: /[\u0620-\u06FF]+/g, otherLetter: /[\u0900-\u097FA-\u04FF]/ },
   { language: 'ru', word: /[\u0400-\u04FF]+/g, otherLetter: /[A-Za-zÀ-ž\u0620-\u097F]/ },

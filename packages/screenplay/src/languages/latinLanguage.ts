@@ -24,7 +24,7 @@ const DECISIVE_MARKER_SHARE = 0.9;
 /** In mixed text, the majority of this many marker words decides. */
 const MAX_MARKER_COUNT = 200;
 
-/** Tells the Latin-script languages apart, from as few evenly spaced samples of `texts` as suffice. */
+/** Infers a Latin-script language from evenly spaced samples of `texts`, until one is certain. */
 export function inferLatinLanguage(texts: readonly string[]): Language {
   const markerCounts: LanguageCounts = new Map();
   const stride = Math.ceil(texts.length / TEXTS_PER_SAMPLE);

@@ -20,8 +20,11 @@ export interface Fragment {
 
 /** The unit of page breaking: one paragraph, one speech, or two speeches side by side. */
 export interface Block {
-  /** One column, or two for dual dialogue. */
-  columns: Fragment[][];
+  fragments: Fragment[];
+  /** The second speech of dual dialogue. */
+  dualFragments: Fragment[] | null;
+  /** In points from the top of the page body. `breakPages` sets it. */
+  top: number;
   /** In points, without the space before the block. */
   height: number;
   /** The cue of the speech, which a page break inside the block repeats. */
@@ -38,8 +41,8 @@ export function getFragmentGap(fragment: Fragment, index: number): number {
 }
 
 export function getFirstFragment(block: Block): Fragment {
-  const fragment = block.columns[0]?.[0];
-  if (!fragment) throw new Error('block.columns holds no fragment');
+  const fragment = block.fragments[0];
+  if (!fragment) throw new Error('block.fragments is empty');
   return fragment;
 }
 
@@ -51,10 +54,8 @@ function measureColumn(fragments: Fragment[]): number {
   );
 }
 
-export function createBlock(columns: Fragment[][], cue: Fragment | null): Block {
-  let height = 0;
-  for (const fragments of columns) height = Math.max(height, measureColumn(fragments));
-  return { columns, height, cue };
+export function createBlock(fragments: Fragment[], cue: Fragment | null, top = 0): Block {
+  return { fragments, dualFragments: null, top, height: measureColumn(fragments), cue };
 }
 
 function createFragment(
@@ -81,7 +82,7 @@ function createSpeechFragments(
     .map((element, index) => createFragment(element, cueIndex + index, cache, dualColumn));
 }
 
-/** Returns the block that starts at `cueIndex`. Dual dialogue over `maxDualHeight` is two speeches. */
+/** Dual dialogue taller than `maxDualHeight` becomes two blocks, of which this is the first. */
 function createSpeechBlock(
   elements: readonly ScriptElement[],
   cueIndex: number,
@@ -91,13 +92,13 @@ function createSpeechBlock(
   const dualDialogue = findDualDialogue(elements, cueIndex);
   if (dualDialogue) {
     const { secondIndex } = dualDialogue;
-    const firstColumn = createSpeechFragments(elements, cueIndex, cache, FIRST_DUAL_COLUMN);
-    const secondColumn = createSpeechFragments(elements, secondIndex, cache, SECOND_DUAL_COLUMN);
-    const block = createBlock([firstColumn, secondColumn], null);
-    if (block.height <= maxDualHeight) return block;
+    const fragments = createSpeechFragments(elements, cueIndex, cache, FIRST_DUAL_COLUMN);
+    const dualFragments = createSpeechFragments(elements, secondIndex, cache, SECOND_DUAL_COLUMN);
+    const height = Math.max(measureColumn(fragments), measureColumn(dualFragments));
+    if (height <= maxDualHeight) return { fragments, dualFragments, top: 0, height, cue: null };
   }
   const fragments = createSpeechFragments(elements, cueIndex, cache, null);
-  return createBlock([fragments], fragments[0] ?? null);
+  return createBlock(fragments, fragments[0] ?? null);
 }
 
 /** Groups the elements into blocks. Only elements absent from the previous call are wrapped. */
@@ -110,9 +111,9 @@ export function buildBlocks(document: ScriptDocument, maxDualHeight: number): Bl
     const block =
       element.type === 'character'
         ? createSpeechBlock(elements, index, cache, maxDualHeight)
-        : createBlock([[createFragment(element, index, cache, null)]], null);
+        : createBlock([createFragment(element, index, cache, null)], null);
     blocks.push(block);
-    for (const fragments of block.columns) index += fragments.length;
+    index += block.fragments.length + (block.dualFragments?.length ?? 0);
   }
   return blocks;
 }

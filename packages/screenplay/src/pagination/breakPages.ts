@@ -1,12 +1,6 @@
 import { getFirstFragment, type Block } from './blocks';
 import { splitAtLine, splitAtSentence, type BlockSplit } from './splitBlock';
 
-export interface PositionedBlock {
-  block: Block;
-  /** In points from the top of the page body. */
-  top: number;
-}
-
 interface PageBreakPoint {
   /** The index of the first block that is not wholly on the page. */
   blockIndex: number;
@@ -26,49 +20,50 @@ function startsNewPage(block: Block): boolean {
 }
 
 /** Searches upwards from the last block of `page`, which overflows, for a legal page break. */
-function findLegalBreak(page: PositionedBlock[], bodyHeight: number): PageBreakPoint | null {
+function findLegalBreak(page: Block[], bodyHeight: number): PageBreakPoint | null {
   let blockIndex = page.length;
-  for (const { block, top } of [...page].reverse()) {
+  for (const block of [...page].reverse()) {
     blockIndex -= 1;
+    const availableHeight = bodyHeight - block.top;
     const split =
-      splitAtSentence(block, bodyHeight - top) ??
-      (block.height > bodyHeight ? splitAtLine(block, bodyHeight - top) : null);
+      splitAtSentence(block, availableHeight) ??
+      (block.height > bodyHeight ? splitAtLine(block, availableHeight) : null);
     if (split) return { blockIndex, split };
-    const previousBlock = page[blockIndex - 1]?.block;
+    const previousBlock = page[blockIndex - 1];
     if (previousBlock && !isKeptTogether(previousBlock, block)) return { blockIndex, split: null };
   }
   return null;
 }
 
-/** Distributes `blocks` over pages whose body is `bodyHeight` points tall. */
-export function breakPages(blocks: readonly Block[], bodyHeight: number): PositionedBlock[][] {
-  const pages: PositionedBlock[][] = [];
+/** Distributes `blocks` over pages whose body is `bodyHeight` points tall, and sets each `top`. */
+export function breakPages(blocks: readonly Block[], bodyHeight: number): Block[][] {
+  const pages: Block[][] = [];
   // A stack with the next block last, so that blocks moved off a page are pushed back cheaply.
   const pendingBlocks = [...blocks].reverse();
   while (pendingBlocks.length > 0) pages.push(fillPage(pendingBlocks, bodyHeight));
   return pages;
 }
 
-function fillPage(pendingBlocks: Block[], bodyHeight: number): PositionedBlock[] {
-  const page: PositionedBlock[] = [];
+function fillPage(pendingBlocks: Block[], bodyHeight: number): Block[] {
+  const page: Block[] = [];
   let bottom = 0;
   for (let block = pendingBlocks.at(-1); block; block = pendingBlocks.at(-1)) {
     if (page.length > 0 && startsNewPage(block)) break;
     pendingBlocks.pop();
-    const top = page.length === 0 ? 0 : bottom + getFirstFragment(block).wrapped.style.spaceBefore;
-    page.push({ block, top });
-    bottom = top + block.height;
+    block.top = page.length === 0 ? 0 : bottom + getFirstFragment(block).wrapped.style.spaceBefore;
+    page.push(block);
+    bottom = block.top + block.height;
     if (bottom <= bodyHeight) continue;
 
     // With no legal break, such as on a page of headings alone, the page ends where it is full.
     const { blockIndex, split } = findLegalBreak(page, bodyHeight) ?? {
       blockIndex: page.length - 1,
-      split: splitAtLine(block, bodyHeight - top),
+      split: splitAtLine(block, bodyHeight - block.top),
     };
     const [firstMoved, ...otherMoved] = page.splice(blockIndex);
-    pendingBlocks.push(...otherMoved.map(moved => moved.block).reverse());
-    if (firstMoved) pendingBlocks.push(split?.tail ?? firstMoved.block);
-    if (firstMoved && split) page.push({ block: split.head, top: firstMoved.top });
+    pendingBlocks.push(...otherMoved.reverse());
+    if (firstMoved) pendingBlocks.push(split?.tail ?? firstMoved);
+    if (split) page.push(split.head);
     break;
   }
   return page;

@@ -32,11 +32,12 @@ const ADVANCE_TABLES: Record<
 /** Covers kerning and contextual forms, which the tables do not model. */
 const SAFETY_FACTOR = 1.03;
 const UNITS_PER_EM = 1000;
-/** A glyph's id is its UTF-16 unit. The lam-alef ligatures take the ids after those. */
-const FIRST_LIGATURE_ID = 0x10000;
+/** A glyph's id is its UTF-16 unit. A lam-alef ligature's is that of its alef plus this offset. */
+const LIGATURE_ID_OFFSET = 0x10000;
+const ARABIC_BLOCK_END = 0x700;
+const GLYPH_COUNT = LIGATURE_ID_OFFSET + ARABIC_BLOCK_END;
 const UNMEASURED = -1;
 const LAM_CODE_UNIT = 0x644;
-const ALEF_CODE_UNITS = [0x622, 0x623, 0x625, 0x627];
 const MAX_FORM_COUNT = 4;
 /** The distance in a table entry from a form to the same form joined to the next letter. */
 const JOINED_FORM_OFFSET = 2;
@@ -45,15 +46,14 @@ const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
 const DOUBLE_WIDTH_PATTERN = /[\u2e80-\ud7ff\uff00-\uff60]/;
 
 export function createFontMetrics({ typeface, weight }: TextFont, cellWidth: number): FontMetrics {
-  const glyphCount = FIRST_LIGATURE_ID + ALEF_CODE_UNITS.length;
   return {
     typeface,
     weight,
     cellWidth,
-    formCounts: new Int8Array(glyphCount).fill(UNMEASURED),
-    advances: new Float32Array(glyphCount * MAX_FORM_COUNT),
-    joinsPrevious: new Uint8Array(glyphCount),
-    joinsNext: new Uint8Array(glyphCount),
+    formCounts: new Int8Array(GLYPH_COUNT).fill(UNMEASURED),
+    advances: new Float32Array(GLYPH_COUNT * MAX_FORM_COUNT),
+    joinsPrevious: new Uint8Array(GLYPH_COUNT),
+    joinsNext: new Uint8Array(GLYPH_COUNT),
   };
 }
 
@@ -87,8 +87,12 @@ function measureGlyph(glyphId: number, characters: string, metrics: FontMetrics)
   metrics.joinsNext[glyphId] = Number(advances.length === MAX_FORM_COUNT);
 }
 
-/** Returns the end offset of the longest run of `text` from `start` that is under `width` points. */
-export function findMeasuredFitEnd(
+function isAlef(codeUnit: number): boolean {
+  return codeUnit === 0x622 || codeUnit === 0x623 || codeUnit === 0x625 || codeUnit === 0x627;
+}
+
+/** `findMeasuredFitEnd` for any text: it applies joining forms and measures new glyphs. */
+function findShapedFitEnd(
   text: string,
   start: number,
   width: number,
@@ -96,19 +100,20 @@ export function findMeasuredFitEnd(
 ): number {
   const { advances, formCounts, joinsPrevious, joinsNext } = metrics;
   let usedWidth = 0;
-  // The two flags are 0 or 1: a branch on them is unpredictable, and slower than arithmetic.
+  // Joining flags are 0 or 1, because arithmetic on them is faster than unpredictable branches.
   let canJoinPrevious = 0;
   // How much the previous letter's advance changes if the current one joins it.
   let joiningAdjustment = 0;
   for (let offset = start; offset < text.length; offset += 1) {
     const glyphStart = offset;
     let glyphId = text.charCodeAt(offset);
-    if (glyphId === LAM_CODE_UNIT && offset + 1 < text.length) {
-      const alefIndex = ALEF_CODE_UNITS.indexOf(text.charCodeAt(offset + 1));
-      if (alefIndex !== -1) {
-        glyphId = FIRST_LIGATURE_ID + alefIndex;
-        offset += 1;
-      }
+    if (
+      glyphId === LAM_CODE_UNIT &&
+      offset + 1 < text.length &&
+      isAlef(text.charCodeAt(offset + 1))
+    ) {
+      offset += 1;
+      glyphId = LIGATURE_ID_OFFSET + text.charCodeAt(offset);
     }
     if (formCounts[glyphId] === UNMEASURED) {
       measureGlyph(glyphId, text.slice(glyphStart, offset + 1), metrics);
@@ -123,6 +128,25 @@ export function findMeasuredFitEnd(
 
     canJoinPrevious = joinsNext[glyphId] ?? 0;
     joiningAdjustment = (advances[advanceIndex + JOINED_FORM_OFFSET] ?? 0) - advance;
+  }
+  return text.length;
+}
+
+/** Returns the end offset of the longest run of `text` from `start` that is under `width` points. */
+export function findMeasuredFitEnd(
+  text: string,
+  start: number,
+  width: number,
+  metrics: FontMetrics,
+): number {
+  const { advances, formCounts } = metrics;
+  let usedWidth = 0;
+  for (let offset = start; offset < text.length; offset += 1) {
+    const glyphId = text.charCodeAt(offset);
+    // Adding up advances is enough while every glyph has a single form.
+    if (formCounts[glyphId] !== 1) return findShapedFitEnd(text, start, width, metrics);
+    usedWidth += advances[glyphId * MAX_FORM_COUNT] ?? 0;
+    if (usedWidth >= width) return offset;
   }
   return text.length;
 }

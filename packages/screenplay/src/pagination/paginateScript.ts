@@ -1,6 +1,6 @@
 import type { ScriptDocument } from '../document/scriptDocument';
-import { buildBlocks, getFirstFragment, type Fragment } from './blocks';
-import { breakPages, type PositionedBlock } from './breakPages';
+import { buildBlocks, getFirstFragment, type Block, type Fragment } from './blocks';
+import { breakPages } from './breakPages';
 import { getPageGeometry } from './pageGeometry';
 import { createContinuedLine, createMoreLine, positionLines, type PageLine } from './positionLines';
 import { measureScenes, type SceneExtent } from './sceneExtents';
@@ -30,8 +30,8 @@ export interface Pagination {
 }
 
 /** Returns the cue of the speech that `page` continues from the page before it. */
-function findContinuedCue(page: PositionedBlock[] | undefined): Fragment | null {
-  const block = page?.[0]?.block;
+function findContinuedCue(page: Block[] | undefined): Fragment | null {
+  const block = page?.[0];
   return block && block.cue !== getFirstFragment(block) ? block.cue : null;
 }
 
@@ -58,7 +58,7 @@ export function paginateScript(document: ScriptDocument): Pagination {
     const unfinishedCue = findContinuedCue(blockPages[pageIndex + 1]);
     const lastBlock = blockPage.at(-1);
     if (unfinishedCue && lastBlock) {
-      lines.push(createMoreLine(unfinishedCue, lastBlock.top + lastBlock.block.height, geometry));
+      lines.push(createMoreLine(unfinishedCue, lastBlock.top + lastBlock.height, geometry));
     }
     return { pageNumber, lines };
   });

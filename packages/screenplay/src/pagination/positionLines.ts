@@ -5,8 +5,7 @@ import { isSpeechType } from '../languages/defaultLanguage';
 import { getDirection, type Direction } from '../languages/language';
 import { recognizeTerm } from '../languages/termRecognition';
 import { getTerm } from '../languages/terms';
-import { getFragmentGap, type Fragment } from './blocks';
-import type { PositionedBlock } from './breakPages';
+import { getFragmentGap, type Block, type Fragment } from './blocks';
 import type { PageGeometry } from './pageGeometry';
 
 export type TextAlign = 'left' | 'center' | 'right';
@@ -96,21 +95,31 @@ export function createMoreLine(cue: Fragment, top: number, geometry: PageGeometr
   return { ...line, kind: 'more', text: getTerm(line.element.lang, 'moreMarker') };
 }
 
-export function positionLines(page: PositionedBlock[], geometry: PageGeometry): PageLine[] {
-  const lines: PageLine[] = [];
-  for (const { block, top: blockTop } of page) {
-    for (const fragments of block.columns) {
-      let top = blockTop;
-      fragments.forEach((fragment, index) => {
-        top += getFragmentGap(fragment, index);
-        let offset = fragment.startOffset;
-        for (const end of fragment.lineEnds) {
-          lines.push(createLine(fragment, offset, end, top, geometry));
-          top += fragment.wrapped.lineHeight;
-          offset = end;
-        }
-      });
+function appendColumnLines(
+  lines: PageLine[],
+  fragments: Fragment[],
+  blockTop: number,
+  geometry: PageGeometry,
+): void {
+  let top = blockTop;
+  let fragmentIndex = 0;
+  for (const fragment of fragments) {
+    top += getFragmentGap(fragment, fragmentIndex);
+    fragmentIndex += 1;
+    let offset = fragment.startOffset;
+    for (const end of fragment.lineEnds) {
+      lines.push(createLine(fragment, offset, end, top, geometry));
+      top += fragment.wrapped.lineHeight;
+      offset = end;
     }
+  }
+}
+
+export function positionLines(page: Block[], geometry: PageGeometry): PageLine[] {
+  const lines: PageLine[] = [];
+  for (const { fragments, dualFragments, top } of page) {
+    appendColumnLines(lines, fragments, top, geometry);
+    if (dualFragments) appendColumnLines(lines, dualFragments, top, geometry);
   }
   return lines;
 }

@@ -1,5 +1,4 @@
-import { getFirstFragment } from './blocks';
-import type { PositionedBlock } from './breakPages';
+import { getFirstFragment, type Block } from './blocks';
 
 export interface SceneExtent {
   /** The page of the heading. */
@@ -11,16 +10,13 @@ export interface SceneExtent {
 const EIGHTHS_PER_PAGE = 8;
 
 /** Measures each scene from its heading to the next, keyed by the heading's element id. */
-export function measureScenes(
-  pages: PositionedBlock[][],
-  bodyHeight: number,
-): Map<string, SceneExtent> {
+export function measureScenes(pages: Block[][], bodyHeight: number): Map<string, SceneExtent> {
   const headings: { id: string; pageNumber: number; position: number }[] = [];
   let endPosition = 0;
   pages.forEach((page, pageIndex) => {
-    for (const { block, top } of page) {
+    for (const block of page) {
       const { id, type } = getFirstFragment(block).wrapped.element;
-      const position = pageIndex * bodyHeight + top;
+      const position = pageIndex * bodyHeight + block.top;
       if (type === 'heading') headings.push({ id, pageNumber: pageIndex + 1, position });
       endPosition = position + block.height;
     }

@@ -19,11 +19,10 @@ const MIN_LINES_PER_SIDE = 2;
 const SENTENCE_END_PATTERN = /(?<!\b(?:Dra?|Mrs?|Ms|Sra?|St))[.?!؟।](?:["'”’]|\s?»)*(?:\s+|$)/gi;
 
 function listFittingLines(block: Block, availableHeight: number): FittingLine[] {
-  const [fragments = [], secondColumn] = block.columns;
-  if (secondColumn) return [];
+  if (block.dualFragments) return [];
   const lines: FittingLine[] = [];
   let height = 0;
-  for (const [fragmentIndex, fragment] of fragments.entries()) {
+  for (const [fragmentIndex, fragment] of block.fragments.entries()) {
     height += getFragmentGap(fragment, fragmentIndex);
     let start = fragment.startOffset;
     for (const end of fragment.lineEnds) {
@@ -38,17 +37,17 @@ function listFittingLines(block: Block, availableHeight: number): FittingLine[] 
 
 /** Splits `block` at `offset`, which lies within `line`, and wraps the remainder again. */
 function splitAtOffset(block: Block, line: FittingLine, offset: number): BlockSplit {
-  const [fragments = []] = block.columns;
+  const { fragments } = block;
   const { fragment, fragmentIndex } = line;
   const { displayText } = fragment.wrapped;
   const headLineEnds = [...fragment.lineEnds.filter(end => end < offset), offset];
   const head = [...fragments.slice(0, fragmentIndex), { ...fragment, lineEnds: headLineEnds }];
   const tail = fragments.slice(fragmentIndex + 1);
   if (offset < displayText.length) {
-    const lineEnds = wrapText(displayText, fragment.wrapped, offset);
+    const lineEnds = wrapText(displayText, fragment.wrapped.wrapOptions, offset);
     tail.unshift({ ...fragment, startOffset: offset, lineEnds });
   }
-  return { head: createBlock([head], block.cue), tail: createBlock([tail], block.cue) };
+  return { head: createBlock(head, block.cue, block.top), tail: createBlock(tail, block.cue) };
 }
 
 /** Lists where in `line` a page may end, last first. A short element stays whole. */
@@ -61,14 +60,14 @@ function listSplitOffsets(block: Block, line: FittingLine): number[] {
     displayText.slice(line.start, line.end).matchAll(SENTENCE_END_PATTERN),
     match => line.start + match.index + match[0].length,
   );
-  const nextElement = block.columns[0]?.[line.fragmentIndex + 1]?.wrapped.element;
+  const nextElement = block.fragments[line.fragmentIndex + 1]?.wrapped.element;
   if (line.end === displayText.length && nextElement?.type === 'parenthetical') {
     offsets.push(line.end);
   }
   return offsets.filter(offset => isDivisible || offset === displayText.length).reverse();
 }
 
-function hasEnoughLines({ columns: [fragments = []] }: Block): boolean {
+function hasEnoughLines({ fragments }: Block): boolean {
   const lineCount = fragments.reduce((count, { lineEnds }) => count + lineEnds.length, 0);
   return lineCount >= MIN_LINES_PER_SIDE;
 }

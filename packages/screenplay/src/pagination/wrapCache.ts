@@ -28,7 +28,7 @@ function alignEntries(
 export function prepareWrapCache({ script, elements }: ScriptDocument): WrapCache {
   const { paragraphStyles } = script.pageLayout;
   if (latestCache?.paragraphStyles !== paragraphStyles) {
-    latestCache = { paragraphStyles, typeStyles: new Map(), wrappedElements: [] };
+    latestCache = { paragraphStyles, typeFormats: new Map(), wrappedElements: [] };
   }
   latestCache.wrappedElements = alignEntries(latestCache.wrappedElements, elements);
   return latestCache;

@@ -1,8 +1,9 @@
 import { getDisplayText } from '../document/display';
 import type { ElementType, ScriptElement } from '../document/element';
 import type { PageLayout, ParagraphStyle } from '../document/pageLayout';
+import type { Language } from '../languages/language';
 import { clampNumber, LINE_HEIGHT, TALL_LINE_HEIGHT, type Column } from './pageGeometry';
-import { getNamedStyle, resolveParagraphStyle, STYLE_NAMES } from './paragraphStyles';
+import { resolveParagraphStyle } from './paragraphStyles';
 import { getPrimaryTypeface } from './typefaces';
 import { usesProportionalTypeface, wrapText, type WrapOptions } from './wrapText';
 
@@ -17,19 +18,26 @@ const MIN_COLUMN_WIDTH = 36;
 const MAX_SPACE_BEFORE = 144;
 const MAX_LINE_SPACING = 3;
 
-export interface WrappedElement extends WrapOptions {
+/** Everything but its text that decides how an element wraps. */
+interface ElementFormat extends WrapOptions {
+  lang: Language;
+  style: ParagraphStyle;
+}
+
+export interface WrappedElement {
   element: ScriptElement;
   dualColumn: Column | null;
   displayText: string;
   style: ParagraphStyle;
+  wrapOptions: WrapOptions;
   lineHeight: number;
   lineEnds: number[];
 }
 
-/** A script's paragraph styles, with the confined style of each element type that was wrapped. */
 export interface StyleSheet {
   paragraphStyles: PageLayout['paragraphStyles'];
-  typeStyles: Map<ElementType, ParagraphStyle>;
+  /** The latest format of each type, shared by the elements with no layout or emphasis. */
+  typeFormats: Map<ElementType, ElementFormat>;
 }
 
 function confineToPaper(style: ParagraphStyle): ParagraphStyle {
@@ -57,19 +65,39 @@ function fitToDualColumn(style: ParagraphStyle, type: ElementType, column: Colum
   };
 }
 
-function getConfinedStyle(
+function createFormat(
   element: ScriptElement,
-  { paragraphStyles, typeStyles }: StyleSheet,
-): ParagraphStyle {
-  if (element.styleName ?? element.styleOverrides ?? element.alignment) {
-    return confineToPaper(resolveParagraphStyle(paragraphStyles, element));
+  { paragraphStyles }: StyleSheet,
+  dualColumn: Column | null,
+): ElementFormat {
+  const ownStyle = confineToPaper(resolveParagraphStyle(paragraphStyles, element));
+  const style = dualColumn ? fitToDualColumn(ownStyle, element.type, dualColumn) : ownStyle;
+  const hasBold = style.isBold || element.emphasisRanges?.some(range => range.style === 'bold');
+  const width = style.endIndent - style.startIndent;
+  return {
+    lang: element.lang,
+    style,
+    typeface: getPrimaryTypeface(element.lang),
+    weight: hasBold ? 'bold' : 'regular',
+    width,
+    firstLineWidth: width - style.firstLineIndent,
+  };
+}
+
+function getFormat(
+  element: ScriptElement,
+  styleSheet: StyleSheet,
+  dualColumn: Column | null,
+): ElementFormat {
+  const { styleName, styleOverrides, alignment, emphasisRanges } = element;
+  if (dualColumn || styleName !== undefined || styleOverrides || alignment || emphasisRanges) {
+    return createFormat(element, styleSheet, dualColumn);
   }
-  let style = typeStyles.get(element.type);
-  if (!style) {
-    style = confineToPaper(getNamedStyle(paragraphStyles, STYLE_NAMES[element.type]));
-    typeStyles.set(element.type, style);
-  }
-  return style;
+  const sharedFormat = styleSheet.typeFormats.get(element.type);
+  if (sharedFormat?.lang === element.lang) return sharedFormat;
+  const format = createFormat(element, styleSheet, null);
+  styleSheet.typeFormats.set(element.type, format);
+  return format;
 }
 
 export function wrapElement(
@@ -77,25 +105,17 @@ export function wrapElement(
   styleSheet: StyleSheet,
   dualColumn: Column | null,
 ): WrappedElement {
-  const ownStyle = getConfinedStyle(element, styleSheet);
-  const style = dualColumn ? fitToDualColumn(ownStyle, element.type, dualColumn) : ownStyle;
+  const format = getFormat(element, styleSheet, dualColumn);
+  const { style, typeface } = format;
   const displayText = getDisplayText(element, style.isUppercase);
-  const hasBold = style.isBold || element.emphasisRanges?.some(range => range.style === 'bold');
-  const width = style.endIndent - style.startIndent;
-  const typeface = getPrimaryTypeface(element.lang);
   const isTall = usesProportionalTypeface(displayText, typeface);
-  const wrapped: WrappedElement = {
+  return {
     element,
     dualColumn,
     displayText,
     style,
-    typeface,
-    weight: hasBold ? 'bold' : 'regular',
-    width,
-    firstLineWidth: width - style.firstLineIndent,
+    wrapOptions: format,
     lineHeight: (isTall ? TALL_LINE_HEIGHT : LINE_HEIGHT) * style.lineSpacing,
-    lineEnds: [],
+    lineEnds: wrapText(displayText, format),
   };
-  wrapped.lineEnds = wrapText(displayText, wrapped);
-  return wrapped;
 }

@@ -99,10 +99,11 @@ export function wrapText(text: string, options: WrapOptions, startOffset = 0): n
     } else {
       start = fitEnd >= text.length ? text.length : findLineEnd(text, start, fitEnd);
     }
-    // Most elements have one line, and a literal array has no spare capacity.
+    // Most elements have one line and need no growing array.
     if (start === text.length && lineEnds.length === 0) return [start];
     lineEnds.push(start);
     if (newlineOffset !== -1 && newlineOffset < start) newlineOffset = text.indexOf('\n', start);
   } while (start < text.length);
-  return lineEnds;
+  // The result is cached for each element, and a copy has no spare capacity.
+  return lineEnds.slice();
 }
