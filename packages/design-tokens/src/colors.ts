@@ -15,12 +15,12 @@ const LIGHT_COLORS = {
   accentText: '#8B5A00',
   onAccentText: '#3A2400',
   accentEdge: '#96660A',
-  accentTint: '#C58B1B29',
+  accentTint: '#C58B1B24',
   accentOutline: '#C58B1B6B',
   successText: '#2A5F54',
   successTint: '#2A5F5424',
-  errorText: '#A94B4B',
-  errorTint: '#A94B4B1A',
+  errorText: '#A04444',
+  errorTint: '#A0444414',
   backdrop: '#00000066',
 } as const;
 

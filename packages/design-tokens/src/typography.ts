@@ -7,8 +7,8 @@ interface TypeStyle {
 }
 
 export const TYPE_SCALE = {
-  screenTitle: { typeface: 'serif', fontSize: 30, lineHeight: 36 },
-  sheetTitle: { typeface: 'serif', fontSize: 24, lineHeight: 30 },
+  screenTitle: { typeface: 'serif', fontSize: 30, lineHeight: 40 },
+  sheetTitle: { typeface: 'serif', fontSize: 24, lineHeight: 32 },
   rowTitle: { typeface: 'serif', fontSize: 17, lineHeight: 24 },
   lead: { typeface: 'sans', fontSize: 17, lineHeight: 25 },
   body: { typeface: 'sans', fontSize: 15, lineHeight: 21 },

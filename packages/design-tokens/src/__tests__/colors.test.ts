@@ -14,14 +14,15 @@ function computeLuminance(channels) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function computeContrastRatio(textColor, backgroundColor) {
-  const background = parseChannels(backgroundColor);
-  const text = parseChannels(textColor);
-  const alpha = text[3] ?? 1;
-  const blendedText = background.map(
-    (channel, index) => text[index] * alpha + channel * (1 - alpha),
-  );
-  const luminances = [computeLuminance(blendedText), computeLuminance(background)];
+function blendColor(color, baseChannels) {
+  const channels = parseChannels(color);
+  const alpha = channels[3] ?? 1;
+  return baseChannels.map((channel, index) => channels[index] * alpha + channel * (1 - alpha));
+}
+
+function computeContrastRatio(textColor, backgroundColor, tintColor = '#00000000') {
+  const background = blendColor(tintColor, parseChannels(backgroundColor));
+  const luminances = [blendColor(textColor, background), background].map(computeLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
@@ -40,6 +41,22 @@ describe.each(['light', 'dark'])('the %s colours', scheme => {
 
   it.each(TEXT_COLORS)('give %s a contrast of 4.5 on every background', textColor => {
     const ratios = BACKGROUNDS.map(name => computeContrastRatio(colors[textColor], colors[name]));
+
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each([
+    ['accentText', 'accentTint'],
+    ['accentText', 'controlBackground'],
+    ['accentText', 'errorTint'],
+    ['secondaryText', 'accentTint'],
+    ['secondaryText', 'controlBackground'],
+    ['successText', 'successTint'],
+    ['errorText', 'errorTint'],
+  ])('give %s a contrast of 4.5 on %s over every background', (textColor, tint) => {
+    const ratios = BACKGROUNDS.map(name =>
+      computeContrastRatio(colors[textColor], colors[name], colors[tint]),
+    );
 
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
   });
