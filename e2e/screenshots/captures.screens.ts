@@ -1,4 +1,5 @@
 import { test } from './capture';
+import { SAMPLE_CONTENT } from './sampleContent';
 
 test('empty inbox and Quick Capture', async ({ app, captureScreen }) => {
   await app.press('capture:inbox.title', 'tab');
@@ -15,10 +16,7 @@ test('empty inbox and Quick Capture', async ({ app, captureScreen }) => {
 
 test('captures in the editor and the inbox', async ({ app, page, captureScreen }) => {
   await app.openSample();
-  const ideas = [
-    await app.getInputs('action').nth(1).inputValue(),
-    await app.getInputs('dialogue').first().inputValue(),
-  ];
+  const ideas = SAMPLE_CONTENT[app.language].captures;
   for (const idea of ideas) {
     await app.openTool('capture:inbox.title');
     await app.press('capture:captureIdea');

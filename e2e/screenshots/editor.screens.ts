@@ -8,7 +8,12 @@ test('reading and writing', async ({ app, page, captureScreen }) => {
   await captureScreen('editor-writing');
   await page.keyboard.press('Enter');
   await captureScreen('editor-suggestions');
-  await page.mouse.wheel(0, 1_000);
+});
+
+test('page break', async ({ app, page, captureScreen }) => {
+  await app.openSample('en');
+  await app.press('scenes:title');
+  await page.getByRole('button', { name: 'INT. PASSENGER CABIN' }).first().click();
   await captureScreen('editor-page-break');
 });
 
@@ -44,6 +49,7 @@ test('storage failures', async ({ app, page, captureScreen }) => {
   await captureScreen('editor-loading');
   await app.setStorageFault('full');
   await app.getInputs('action').first().click();
+  await page.keyboard.press('Control+End');
   await page.keyboard.type(' ');
   await page.getByText(app.t('storage.notSaved')).last().waitFor();
   await captureScreen('editor-not-saved');

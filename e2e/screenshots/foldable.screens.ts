@@ -1,4 +1,5 @@
 import { test } from './capture';
+import { SAMPLE_CONTENT } from './sampleContent';
 
 async function setPosture(page, kind, viewport) {
   await page.setViewportSize(viewport);
@@ -13,6 +14,9 @@ test('postures', async ({ app, page, captureScreen }) => {
   await app.press('foldable:keys.accents');
   await captureScreen('foldable-tabletop-accents');
   await setPosture(page, 'book', { width: 840, height: 700 });
+  await app
+    .getControl('scenes:panel.notes', 'textbox')
+    .fill(SAMPLE_CONTENT[app.language].sceneNote);
   await captureScreen('foldable-book');
   await app.press('editor:tools.title');
   await captureScreen('foldable-book-tools');

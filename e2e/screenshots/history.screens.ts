@@ -1,30 +1,30 @@
 import { test } from './capture';
-
-const FIRST_CHECKPOINT = ['history:checkpoints.defaultName', 'button', { number: 1 }] as const;
+import { SAMPLE_CONTENT } from './sampleContent';
 
 test('checkpoints', async ({ app, page, captureScreen }) => {
+  const { checkpointName, rewrittenDialogue } = SAMPLE_CONTENT[app.language];
+  const checkpointRow = page.getByRole('button', { name: checkpointName, exact: true });
   await app.openSample();
   await app.openTool('history:checkpoints.tool');
   await captureScreen('history-checkpoints-empty');
   await app.press('history:checkpoints.create');
   await captureScreen('history-checkpoint-name');
+  await app.getControl('history:checkpoints.name', 'textbox').fill(checkpointName);
   await app.press('actions.save');
-  await app.press(...FIRST_CHECKPOINT);
+  await checkpointRow.click();
   await captureScreen('history-preview-unchanged');
   await app.press('history:restore.action');
   await captureScreen('history-restore');
   await app.press('history:restore.confirm');
 
   const action = app.getInputs('action').nth(1);
-  const words = (await action.inputValue()).split(' ');
-  await action.fill(words.toSpliced(2, 3, words[0]).join(' '));
-  await app.getInputs('dialogue').first().click();
-  await page.keyboard.press('Control+End');
-  await page.keyboard.insertText(`\n${words.slice(-4).join(' ')}`);
+  const [firstSentence] = (await action.inputValue()).split(/(?<=[.।]) /);
+  await action.fill(firstSentence);
+  await app.getInputs('dialogue').first().fill(rewrittenDialogue);
   await app.openTool('history:checkpoints.tool');
   await captureScreen('history-checkpoints');
   await app.setStorageFault('unavailable');
-  await app.press(...FIRST_CHECKPOINT);
+  await checkpointRow.click();
   await captureScreen('history-preview-failed');
   await app.setStorageFault('none');
   await page.evaluate(() => fanoosDev.store.dispatch(fanoosDev.thunks.saveNow()));

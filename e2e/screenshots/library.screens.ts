@@ -11,6 +11,13 @@ test('empty Library and New Script', async ({ app, captureScreen }) => {
 test('full Library', async ({ app, page, captureScreen }) => {
   for (const name of ['ru', 'hi', 'ar', 'en']) if (name !== app.language) await app.addSample(name);
   const title = await app.addSample();
+  await app.openScript(title);
+  await app.getInputs('dialogue').nth(1).click();
+  await app.openTool('history:revisions.tool');
+  await app.press('history:revisions.mark');
+  await app.press('history:revisions.start');
+  await app.press('actions.back');
+  await app.press('actions.back');
   await captureScreen('library-full');
   await app.press('library:rowMenu', 'button', { title });
   await captureScreen('library-row-menu');

@@ -1,6 +1,6 @@
 import { submitInvite, submitSignInEmail } from '../support/review';
 import { test } from './capture';
-import { SAMPLE_NOTES } from './sampleNotes';
+import { SAMPLE_CONTENT } from './sampleContent';
 
 const READER_EMAIL = 'reader@example.com';
 
@@ -15,25 +15,41 @@ function setApiFault(page, value) {
   return page.evaluate(fault => void (fanoosDev.services.inMemoryApi.fault = fault), value);
 }
 
+/** Answers the next Polish request with `text`, as a model server might. */
+function setNextProposal(page, text) {
+  return page.evaluate(
+    proposal => {
+      const { inMemoryApi } = fanoosDev.services;
+      inMemoryApi.polishPassage = async () => {
+        delete inMemoryApi.polishPassage;
+        return proposal;
+      };
+    },
+    { text },
+  );
+}
+
 async function inviteReader(app) {
   await submitInvite(app, READER_EMAIL);
   await (await submitSignInEmail(app, 'writer@example.com')).fill('123456');
   await app.getControl('review:invite.sendLatest').waitFor();
 }
 
-/** Notes the element at `elementIndex`, or a deleted element when the index is null. */
-function addNote(page, elementIndex, body) {
+/** Notes the first element of `elementType` in the first scene. */
+function addNote(page, elementType, body, { isDetached = false } = {}) {
   return page.evaluate(
-    ([email, index, text]) => {
+    ([email, type, text, hasDeletedElement]) => {
       const { inMemoryApi } = fanoosDev.services;
-      const element = inMemoryApi.reviews[0].snapshot.elements[index ?? 1];
+      const { elements } = inMemoryApi.reviews.at(-1).snapshot;
+      const headingIndex = elements.findIndex(element => element.type === 'heading');
+      const element = elements.slice(headingIndex).find(candidate => candidate.type === type);
       inMemoryApi.addReaderNote(email, {
-        elementId: index === null ? 'deleted' : element.id,
+        elementId: hasDeletedElement ? 'deleted' : element.id,
         quote: element.text,
         body: text,
       });
     },
-    [READER_EMAIL, elementIndex, body],
+    [READER_EMAIL, elementType, body, isDetached],
   );
 }
 
@@ -71,15 +87,7 @@ test('review manager', async ({ app, page, captureScreen }) => {
   await captureScreen('review-manager-close');
   await app.press('review:close.confirm');
   await app.press('review:invite.inviteAgain');
-  await page.evaluate(
-    email =>
-      fanoosDev.services.inMemoryApi.addReaderNote(email, {
-        elementId: 'line',
-        quote: '',
-        body: '!',
-      }),
-    READER_EMAIL,
-  );
+  await addNote(page, 'action', SAMPLE_CONTENT[app.language].readerNotes[0]);
   await app.press('actions.back');
   await app.getInputs('action').first().press('!');
   await app.openTool('review:tool');
@@ -101,7 +109,7 @@ test('review manager', async ({ app, page, captureScreen }) => {
 });
 
 test('review notes', async ({ app, page, captureScreen }) => {
-  const [firstNote, secondNote] = SAMPLE_NOTES[app.language];
+  const [actionNote, dialogueNote, detachedNote] = SAMPLE_CONTENT[app.language].readerNotes;
   await app.openSample();
   await app.press('review:notes.title');
   await captureScreen('review-notes-empty');
@@ -110,10 +118,13 @@ test('review notes', async ({ app, page, captureScreen }) => {
   await app.press('actions.back');
   await app.press('actions.back');
   await waitForToastToClose(app, 'review:send.done', { email: READER_EMAIL });
-  await addNote(page, 4, firstNote);
-  await addNote(page, 6, secondNote);
-  await addNote(page, null, secondNote);
+  await addNote(page, 'action', actionNote);
+  await addNote(page, 'dialogue', dialogueNote);
+  await addNote(page, 'parenthetical', detachedNote, { isDetached: true });
   await captureScreen('review-notes-pins');
+  await app.press('scenes:title');
+  await captureScreen('review-notes-scenes');
+  await app.press('actions.back');
   await app.getControl('review:noteCount', 'button', { count: 1 }).first().click();
   await captureScreen('review-notes-context');
   await app.press('review:notes.all');
@@ -140,6 +151,7 @@ test('deleted script whose review is still open', async ({ app, page, captureScr
 
 test('line polish', async ({ app, page, captureScreen }) => {
   await app.openSample();
+  await setNextProposal(page, SAMPLE_CONTENT[app.language].polishedAction);
   await app.getInputs('action').nth(1).click();
   await app.openTool('polish:tool');
   await captureScreen('polish');

@@ -1,4 +1,5 @@
 import { test } from './capture';
+import { SAMPLE_CONTENT } from './sampleContent';
 
 /** A drawn harbour stands in for a photograph. */
 function drawPhoto(skyColor, glowColor) {
@@ -13,8 +14,10 @@ function drawPhoto(skyColor, glowColor) {
   return { name: `${skyColor}.svg`, mimeType: 'image/svg+xml', buffer: Buffer.from(svg) };
 }
 
-async function fillScenePanel({ app, page }, notes) {
-  await app.getControl('scenes:panel.notes', 'textbox').fill(notes);
+async function fillScenePanel({ app, page }) {
+  await app
+    .getControl('scenes:panel.notes', 'textbox')
+    .fill(SAMPLE_CONTENT[app.language].sceneNote);
   await app.press('scenes:photos.add');
   const fileChooser = page.waitForEvent('filechooser');
   await app.press('scenes:photos.gallery');
@@ -47,11 +50,10 @@ test('script without scenes', async ({ app, page, captureScreen }) => {
 
 test('scene panel', async ({ app, page, captureScreen }) => {
   await app.openSample();
-  const notes = await app.getInputs('action').nth(1).inputValue();
   await app.openTool('scenes:panel.title');
   await app.getControl('scenes:panel.notes', 'textbox').clear();
   await captureScreen('scene-panel-empty');
-  await fillScenePanel({ app, page }, notes);
+  await fillScenePanel({ app, page });
   await captureScreen('scene-panel');
   await app.press('scenes:photos.position', 'button', { number: 1, total: 2 });
   await captureScreen('scene-photo');
@@ -66,15 +68,15 @@ test('scene panel', async ({ app, page, captureScreen }) => {
 
 test('locked numbers and unattached data', async ({ app, page, captureScreen }) => {
   await app.openSample();
-  const notes = await app.getInputs('action').nth(1).inputValue();
   await app.openTool('scenes:panel.title');
-  await fillScenePanel({ app, page }, notes);
+  await fillScenePanel({ app, page });
   await app.press('actions.back');
   await app.press('scenes:title');
   await app.press('scenes:lock.action');
   await app.press('scenes:rowMenu', 'button', { number: 1 });
   await app.press('scenes:delete.action');
-  await app.getControl('scenes:unlock.action').click({ trial: true });
+  await captureScreen('scenes-deleted');
+  await page.getByText(app.t('scenes:delete.done')).waitFor({ state: 'hidden' });
   await captureScreen('scenes-locked');
   await app.press('scenes:unlock.action');
   await captureScreen('scenes-unlock');
@@ -89,7 +91,9 @@ test('character rename', async ({ app, page, captureScreen }) => {
   await app.openTool('scenes:rename.action');
   await captureScreen('characters');
   await page.getByRole('button', { name, exact: true }).click();
-  await app.getControl('scenes:rename.field', 'textbox').fill('Nour');
+  await app
+    .getControl('scenes:rename.field', 'textbox')
+    .fill(SAMPLE_CONTENT[app.language].characterName);
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen('characters-rename');
 });
