@@ -1,15 +1,13 @@
-import { SPACING } from '@fanoos/design-tokens';
 import { toComparisonKey } from '@fanoos/screenplay';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useNow } from '../../hooks/useNow';
 import { selectInboxCaptures } from '../../stores/capture/captureSelectors';
 import { captureDeleted, type Capture } from '../../stores/capture/capturesSlice';
+import { LibraryGrid } from '../library/LibraryGrid';
 import { EmptyState } from '../ui/EmptyState';
 import { CaptureRow } from './CaptureRow';
 import { EditCaptureSheet } from './EditCaptureSheet';
@@ -56,28 +54,23 @@ export function CaptureInbox({ query, header }: CaptureInboxProps): ReactElement
 
   return (
     <>
-      <FlashList
-        data={captures}
-        keyExtractor={capture => capture.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
+      <LibraryGrid
+        items={captures}
+        header={header}
+        emptyState={
           <EmptyState
             icon="search-outline"
             title={t('search.emptyTitle')}
             message={t('search.emptyMessage')}
           />
         }
-        renderItem={({ item: capture }) => (
-          <View style={styles.cell}>
-            <CaptureRow
-              capture={capture}
-              now={now}
-              onEdit={() => setEditedCapture(capture)}
-              onDelete={() => requestDelete(capture)}
-            />
-          </View>
+        renderCell={capture => (
+          <CaptureRow
+            capture={capture}
+            now={now}
+            onEdit={() => setEditedCapture(capture)}
+            onDelete={() => requestDelete(capture)}
+          />
         )}
       />
       {editedCapture && (
@@ -86,5 +79,3 @@ export function CaptureInbox({ query, header }: CaptureInboxProps): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({ cell: { paddingHorizontal: SPACING.lg, paddingBottom: 10 } });

@@ -23,6 +23,8 @@ export function CaptureRow({ capture, now, onEdit, onDelete }: CaptureRowProps):
   return (
     <SwipeToDelete key={capture.id} onDelete={onDelete}>
       <RaisedPressable
+        aria-label={capture.text}
+        aria-valuetext={capture.usedAt === null ? undefined : t('used')}
         accessibilityHint={t('edit')}
         borderRadius={RADII.row}
         faceStyle={styles.face}

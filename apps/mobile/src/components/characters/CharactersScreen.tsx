@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectDocument } from '../../stores/openScript/openScriptSelectors';
+import { BackToScriptButton } from '../editor/BackToScriptButton';
 import { EmptyState } from '../ui/EmptyState';
 import { GroupedList } from '../ui/GroupedList';
 import { ListRow } from '../ui/ListRow';
@@ -24,7 +25,9 @@ export function CharactersScreen(): ReactElement {
           icon="people-outline"
           title={t('rename.emptyTitle')}
           message={t('rename.emptyMessage')}
-        />
+        >
+          <BackToScriptButton />
+        </EmptyState>
       ) : (
         <GroupedList
           items={characters}

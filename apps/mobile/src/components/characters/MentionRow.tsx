@@ -1,5 +1,5 @@
 import { SIZES, SPACING } from '@fanoos/design-tokens';
-import type { SearchMatch } from '@fanoos/screenplay';
+import { getDisplayText, type SearchMatch } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,11 @@ export function MentionRow({ mention, isChecked, onToggle }: MentionRowProps): R
   const { colors } = useTheme();
   const element = useAppSelector(state => selectElement(state, mention.elementId));
   if (!element) return null;
-  const { text, ...range } = createMentionExcerpt(element.text, mention.start, mention.end);
+  const { text, ...range } = createMentionExcerpt(
+    getDisplayText(element),
+    mention.start,
+    mention.end,
+  );
 
   return (
     <Touchable

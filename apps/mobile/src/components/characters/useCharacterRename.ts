@@ -5,12 +5,12 @@ import {
   toComparisonKey,
   type SearchMatch,
 } from '@fanoos/screenplay';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useReturnToEditor } from '../../hooks/useReturnToEditor';
 import { editDocument, showUndoToast } from '../../stores/openScript/editThunks';
 import { selectDocument } from '../../stores/openScript/openScriptSelectors';
 
@@ -19,14 +19,14 @@ interface CharacterRename {
   checkedMentions: ReadonlySet<SearchMatch>;
   toggleMention: (mention: SearchMatch) => void;
   toggleAllMentions: () => void;
-  /** Asks first when `newName` belongs to another character. Leaves the screen when it is done. */
+  /** Asks first when `newName` belongs to another character. Then returns to the Editor. */
   submitRename: (newName: string) => Promise<void>;
 }
 
 export function useCharacterRename(name: string): CharacterRename {
   const { t } = useTranslation('scenes');
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const returnToEditor = useReturnToEditor();
   const confirm = useConfirm();
   const elements = useAppSelector(state => selectDocument(state).elements);
   const mentions = useMemo(() => findNameMentions(elements, name), [elements, name]);
@@ -59,7 +59,7 @@ export function useCharacterRename(name: string): CharacterRename {
     );
     if (!wasRenamed) return;
     dispatch(showUndoToast(t('rename.done', { name: newName })));
-    navigation.goBack();
+    returnToEditor();
   };
 
   return { mentions, checkedMentions, toggleMention, toggleAllMentions, submitRename };

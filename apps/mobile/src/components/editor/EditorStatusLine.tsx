@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { usePaneWidth } from '../../hooks/usePosture';
 import { selectCaretPageNumber } from '../../stores/editor/editorSelectors';
 import {
   selectCaretSceneId,
@@ -21,10 +21,12 @@ const STATUS_ICONS: Record<SaveStatus, IconName> = {
   failed: 'warning',
 };
 
-/** A phone's header has no room for the save status in words, so it shows the icon alone. */
+/** A narrower header shows the save status as an icon alone. */
+const MIN_STATUS_TEXT_WIDTH = 600;
+
 export function EditorStatusLine(): ReactElement {
   const { t } = useTranslation('editor');
-  const isTablet = useIsTablet();
+  const showsStatusText = usePaneWidth() >= MIN_STATUS_TEXT_WIDTH;
   const sceneNumber = useAppSelector(state => selectSceneNumber(state, selectCaretSceneId(state)));
   const pageNumber = useAppSelector(selectCaretPageNumber);
   const pageCount = useAppSelector(state => selectOpenScript(state).analysis?.pageCount);
@@ -34,7 +36,7 @@ export function EditorStatusLine(): ReactElement {
   const parts = [
     sceneNumber && t('status.scene', { number: sceneNumber }),
     pageCount && t('status.page', { number: pageNumber, total: pageCount }),
-    isTablet && statusText,
+    showsStatusText && statusText,
   ];
   return (
     <View style={styles.line}>

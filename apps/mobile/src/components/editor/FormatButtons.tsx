@@ -27,6 +27,7 @@ export function FormatSymbol({
       text={EMPHASIS_LETTERS[symbol]}
       emphasisRanges={[{ style: symbol, start: 0, end: 1 }]}
       scale={LETTER_SCALE}
+      allowFontScaling={false}
       color={color}
     />
   );

@@ -9,11 +9,13 @@ import { useFormatCommands } from './useFormatCommands';
 export function FormatSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('editor');
   const commands = useFormatCommands();
+  const toggles = commands.filter(({ isOn }) => isOn !== undefined);
+  const actions = commands.filter(({ isOn }) => isOn === undefined);
   return (
     <MenuSheet
       title={t('tools.format')}
       onClose={onClose}
-      items={commands.map(({ label, symbol, isOn, isDisabled, run }) => ({
+      items={[...toggles, ...actions].map(({ label, symbol, isOn, isDisabled, run }) => ({
         title: label,
         role: isOn === undefined ? 'button' : 'switch',
         isChecked: isOn,

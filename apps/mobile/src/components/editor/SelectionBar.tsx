@@ -9,8 +9,9 @@ import { readingStarted } from '../../stores/editor/editorSlice';
 import { copyRange, cutRange, deleteRange, pasteClipboard } from '../../stores/editor/rangeThunks';
 import type { AppState, AppThunk } from '../../stores/store';
 import { AppText } from '../ui/AppText';
-import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { BarButton, BarButtonGroup } from './BarButton';
 import { BarRow } from './BarRow';
 import { HistoryButtons } from './HistoryButtons';
 
@@ -43,35 +44,29 @@ export function SelectionBar(): ReactElement {
           {range ? t('select.count', { number: rangeSize }) : t('select.hint')}
         </AppText>
       </BarRow>
-      <BarRow>
-        <Chip
-          tone="card"
-          icon="copy-outline"
+      <BarButtonGroup>
+        <BarButton
           label={t('select.copy')}
-          isDisabled={!range}
+          disabled={!range}
           onPress={() => applyToRange(copyRange)}
-        />
-        <Chip
-          tone="card"
-          icon="cut-outline"
-          label={t('select.cut')}
-          isDisabled={!range}
-          onPress={() => applyToRange(cutRange)}
-        />
-        <Chip
-          tone="card"
-          icon="clipboard-outline"
-          label={t('select.paste')}
-          onPress={() => dispatch(pasteClipboard())}
-        />
-        <Chip
-          tone="card"
-          icon="trash-outline"
+        >
+          <Icon name="copy-outline" />
+        </BarButton>
+        <BarButton label={t('select.cut')} disabled={!range} onPress={() => applyToRange(cutRange)}>
+          <Icon name="cut-outline" />
+        </BarButton>
+        <BarButton label={t('select.paste')} onPress={() => dispatch(pasteClipboard())}>
+          <Icon name="clipboard-outline" />
+        </BarButton>
+        <BarButton
           label={t('common:actions.delete')}
-          isDisabled={!range}
+          color="errorText"
+          disabled={!range}
           onPress={() => applyToRange(deleteRange)}
-        />
-      </BarRow>
+        >
+          <Icon name="trash-outline" color="errorText" />
+        </BarButton>
+      </BarButtonGroup>
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyleHook } from '../../theme/theme';
 import { useSceneNumberLock } from '../scenes/useSceneNumberLock';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
@@ -21,6 +22,7 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['export', 'scenes']);
   const navigation = useNavigation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const tools = useEditorTools();
   const { isLocked, toggleLock } = useSceneNumberLock();
   return (
@@ -30,7 +32,7 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
           <Touchable
             key={tool.icon}
             aria-label={tool.label}
-            style={styles.tool}
+            style={[styles.tool, hasLargeText && styles.wideTool]}
             onPress={() => {
               onClose();
               tool.open();
@@ -85,6 +87,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     marginHorizontal: -SPACING.sm,
   },
   tool: { width: '25%', alignItems: 'center', gap: SPACING.xs },
+  wideTool: { width: '33.3%' },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

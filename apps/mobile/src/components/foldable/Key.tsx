@@ -1,4 +1,4 @@
-import { SPACING } from '@fanoos/design-tokens';
+import { SPACING, type TextVariant } from '@fanoos/design-tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { createStyleHook } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { DOTTED_CIRCLE } from './keyLayouts';
 
 interface KeyProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onPressOut'> {
   label: string;
@@ -14,6 +15,12 @@ interface KeyProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onP
   /** The key's width in character keys. */
   span?: number;
   kind?: 'character' | 'function' | 'active';
+}
+
+/** A combining mark is too small to tell from its neighbours at the size of a letter. */
+function getCaptionVariant(caption: string, span: number): TextVariant {
+  if (caption.startsWith(DOTTED_CIRCLE)) return 'sheetTitle';
+  return span === 1 ? 'lead' : 'captionStrong';
 }
 
 export function Key({
@@ -32,7 +39,7 @@ export function Key({
         {icon && <Icon name={icon} color={color} isMirrored={false} />}
         {caption !== undefined && (
           <AppText
-            variant={span === 1 ? 'lead' : 'captionStrong'}
+            variant={getCaptionVariant(caption, span)}
             color={color}
             allowFontScaling={false}
             numberOfLines={1}

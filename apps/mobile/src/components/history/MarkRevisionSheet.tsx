@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { MAX_REVISION_LABEL_LENGTH, startRevision } from '../../stores/history/revisionThunks';
 import { selectScript } from '../../stores/openScript/openScriptSelectors';
 import { createStyleHook } from '../../theme/theme';
-import { AppText } from '../ui/AppText';
+import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
@@ -42,7 +42,11 @@ export function MarkRevisionSheet({ onClose }: { onClose: () => void }): ReactEl
             style={[styles.option, color === chosenColor && styles.chosenOption]}
           >
             <RevisionSwatch color={color} />
-            <AppText variant={color === chosenColor ? 'captionStrong' : 'caption'} align="center">
+            <AppText
+              variant={color === chosenColor ? 'captionStrong' : 'caption'}
+              align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
               {t(`common:revisionColors.${color}`)}
             </AppText>
           </Touchable>

@@ -4,12 +4,12 @@ import {
   type ElementChange,
   type ScriptElement,
 } from '@fanoos/screenplay';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useReturnToEditor } from '../../hooks/useReturnToEditor';
 import type { Checkpoint } from '../../services/checkpoints/checkpointRecords';
 import { classifyStorageError, type StorageFailure } from '../../services/storage/storageErrors';
 import { getCheckpointName } from '../../stores/history/checkpointNames';
@@ -34,7 +34,7 @@ interface CheckpointPreview {
 export function useCheckpointPreview(checkpoint: Checkpoint): CheckpointPreview {
   const { t } = useTranslation('history');
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const returnToEditor = useReturnToEditor();
   const confirm = useConfirm();
   const draftElements = useAppSelector(state => selectDocument(state).elements);
   const [elements, setElements] = useState<ScriptElement[] | null>(null);
@@ -78,7 +78,7 @@ export function useCheckpointPreview(checkpoint: Checkpoint): CheckpointPreview 
     try {
       await dispatch(restoreCheckpoint(checkpoint));
       dispatch(showUndoToast(t('restore.done')));
-      navigation.dispatch(StackActions.popTo('Editor', { scriptId: checkpoint.scriptId }));
+      returnToEditor();
     } catch (error) {
       showStorageError(error);
     }

@@ -2,11 +2,12 @@ import { SIZES, SPACING } from '@fanoos/design-tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { usePaneWidth } from '../../hooks/usePosture';
 import { pickAndImportFile } from '../../stores/library/importThunks';
-import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 
@@ -30,7 +31,7 @@ export function LibraryHeader({
   const { t } = useTranslation(['library', 'settings']);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
+  const isNarrow = usePaneWidth() < MIN_LARGE_TITLE_WIDTH;
 
   if (query !== null) {
     return (
@@ -54,7 +55,7 @@ export function LibraryHeader({
         variant={isNarrow ? 'sheetTitle' : 'screenTitle'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        allowFontScaling={false}
         style={styles.fill}
       >
         {t('title')}

@@ -9,6 +9,7 @@ import { CaptureDraftNotice } from '../capture/CaptureDraftNotice';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ContinueCard } from './ContinueCard';
 import { LibraryNotices } from './LibraryNotices';
+import { MIN_COLUMN_WIDTH, useColumnCount } from './useColumnCount';
 import { useScriptActions } from './useScriptActions';
 
 export type LibraryTab = 'scripts' | 'captures';
@@ -33,6 +34,7 @@ export function LibraryOverview({
   const { openEditor } = useScriptActions();
   const summaries = useAppSelector(selectScriptSummaries);
   const captureCount = useAppSelector(state => state.captures.items.length);
+  const isWide = useColumnCount() > 1;
   const [lastDraft] = summaries;
 
   return (
@@ -40,21 +42,24 @@ export function LibraryOverview({
       <LibraryNotices />
       <CaptureDraftNotice />
       {lastDraft && !isSearching && (
-        <ContinueCard summary={lastDraft} onPress={() => openEditor(lastDraft)} />
+        <ContinueCard summary={lastDraft} isWide={isWide} onPress={() => openEditor(lastDraft)} />
       )}
-      <SegmentedControl
-        role="tab"
-        options={[
-          { value: 'scripts', label: formatTabLabel(t('scriptsTab'), summaries.length) },
-          { value: 'captures', label: formatTabLabel(t('capture:inbox.title'), captureCount) },
-        ]}
-        value={tab}
-        onChange={onChangeTab}
-      />
+      <View style={isWide && styles.wideTabs}>
+        <SegmentedControl
+          role="tab"
+          options={[
+            { value: 'scripts', label: formatTabLabel(t('scriptsTab'), summaries.length) },
+            { value: 'captures', label: formatTabLabel(t('capture:inbox.title'), captureCount) },
+          ]}
+          value={tab}
+          onChange={onChangeTab}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   root: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  wideTabs: { width: MIN_COLUMN_WIDTH, marginTop: SPACING.sm },
 });

@@ -59,9 +59,7 @@ export function ScriptRow({
               {title}
             </AppText>
             {revision && (
-              <View style={styles.badge}>
-                <Badge label={revisionName} dotColor={REVISION_SWATCHES[revision.color].mark} />
-              </View>
+              <Badge label={revisionName} dotColor={REVISION_SWATCHES[revision.color].mark} />
             )}
           </View>
           <AppText variant="caption" color="secondaryText">
@@ -98,9 +96,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.cardBackground,
   },
   texts: { flex: 1, gap: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-  badge: { maxWidth: '45%' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { maxWidth: '100%' },
   menuButton: {
     position: 'absolute',
     top: 0,

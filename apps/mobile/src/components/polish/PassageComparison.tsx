@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Passage } from '../../stores/polish/polishThunks';
 import { createStyleHook } from '../../theme/theme';
 import { DiffText } from '../script/DiffText';
@@ -23,6 +24,8 @@ interface PassageComparisonProps {
 export function PassageComparison({ passage, proposedText }: PassageComparisonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('polish');
+  const hasLargeText = useHasLargeText();
+  const panelStyle = [styles.panel, !hasLargeText && styles.halfPanel];
   const segments = compareWords(passage.text, proposedText ?? passage.text);
 
   const formatLabel = (title: string, text: string): string =>
@@ -37,12 +40,12 @@ export function PassageComparison({ passage, proposedText }: PassageComparisonPr
   );
 
   return (
-    <View style={styles.row}>
-      <View style={styles.panel}>
+    <View style={[styles.panels, !hasLargeText && styles.row]}>
+      <View style={panelStyle}>
         <SectionLabel>{formatLabel(t('original'), passage.text)}</SectionLabel>
         {renderText('added')}
       </View>
-      <View style={styles.panel}>
+      <View style={panelStyle}>
         <SectionLabel>
           {proposedText === null ? t('proposed') : formatLabel(t('proposed'), proposedText)}
         </SectionLabel>
@@ -53,9 +56,10 @@ export function PassageComparison({ passage, proposedText }: PassageComparisonPr
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  panels: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  halfPanel: { flex: 1 },
   panel: {
-    flex: 1,
     gap: SPACING.sm,
     minHeight: PANEL_MIN_HEIGHT,
     padding: SPACING.md,

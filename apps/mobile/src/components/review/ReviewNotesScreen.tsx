@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RootStackParamList } from '../../core/routes';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
-import { selectOpenScript } from '../../stores/openScript/openScriptSelectors';
+import { useReturnToEditor } from '../../hooks/useReturnToEditor';
 import { selectOrderedNotes, selectUnreadNoteIds } from '../../stores/review/noteSelectors';
 import { markNotesSeen, openNote } from '../../stores/review/noteThunks';
 import { Button } from '../ui/Button';
@@ -26,6 +26,7 @@ export function ReviewNotesScreen({
 }: NativeStackScreenProps<RootStackParamList, 'ReviewNotes'>): ReactElement {
   const { t } = useTranslation('review');
   const store = useAppStore();
+  const returnToEditor = useReturnToEditor();
   const notes = useAppSelector(selectOrderedNotes);
   const [tab, setTab] = useState<(typeof TABS)[number]>('open');
   const notesByTab = {
@@ -41,7 +42,7 @@ export function ReviewNotesScreen({
 
   const openManager = (): void => navigation.navigate('ReviewManager', undefined, { pop: true });
   const showInScript = (noteId: string): void => {
-    navigation.popTo('Editor', { scriptId: selectOpenScript(store.getState()).id });
+    returnToEditor();
     store.dispatch(openNote(noteId));
   };
 

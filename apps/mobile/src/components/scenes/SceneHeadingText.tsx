@@ -24,7 +24,7 @@ export function SceneHeadingText({ heading, scale }: SceneHeadingTextProps): Rea
       lang={heading.lang}
       scale={scale}
       numberOfLines={3}
-      color={heading.isOmitted ? 'tertiaryText' : 'primaryText'}
+      color={heading.isOmitted ? 'secondaryText' : 'primaryText'}
       textAlign={direction === 'rtl' ? 'right' : 'left'}
     />
   );

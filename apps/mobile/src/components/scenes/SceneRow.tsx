@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectPagination } from '../../stores/openScript/openScriptSelectors';
+import { selectPinnedSceneIds } from '../../stores/review/noteSelectors';
 import { selectSceneRecord } from '../../stores/scenes/sceneSelectors';
 import { createStyleHook, useTheme } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
@@ -26,16 +27,22 @@ interface SceneRowProps {
 
 export function SceneRow({ scene, isCurrent, onPress, onShowMenu }: SceneRowProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['scenes', 'common']);
+  const { t } = useTranslation(['scenes', 'common', 'review']);
   const { direction } = useTheme();
   const extent = useAppSelector(state => selectPagination(state).sceneExtents.get(scene.id));
   const record = useAppSelector(state => selectSceneRecord(state, scene.id));
   const hasNotes = Boolean(record?.notes.trim());
   const hasPhotos = Boolean(record?.photoIds.length);
+  const hasReviewNotes = useAppSelector(state => selectPinnedSceneIds(state).has(scene.id));
   const details = extent
     ? t('pageAndLength', { page: extent.pageNumber, length: formatEighths(extent.eighths) })
     : '';
-  const hints = [details, hasNotes && t('panel.notes'), hasPhotos && t('photos.title')];
+  const hints = [
+    details,
+    hasNotes && t('panel.notes'),
+    hasPhotos && t('photos.title'),
+    hasReviewNotes && t('review:notes.title'),
+  ];
 
   return (
     <View style={[styles.row, isCurrent && styles.currentRow]}>
@@ -64,6 +71,7 @@ export function SceneRow({ scene, isCurrent, onPress, onShowMenu }: SceneRowProp
             </AppText>
             {hasNotes && <Icon name="create-outline" size={14} color="secondaryText" />}
             {hasPhotos && <Icon name="image-outline" size={14} color="secondaryText" />}
+            {hasReviewNotes && <Icon name="chatbubble-outline" size={14} color="secondaryText" />}
           </View>
         </View>
       </Touchable>

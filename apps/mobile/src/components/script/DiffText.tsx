@@ -34,8 +34,9 @@ function listHighlights(segments: readonly DiffSegment[], colors: Colors): TextH
   const highlights: TextHighlight[] = [];
   let start = 0;
   for (const { kind, text } of segments) {
-    if (kind !== 'unchanged')
-      highlights.push({ start, end: start + text.length, ...appearances[kind] });
+    // The space after a word stays unmarked, unless spaces are the whole change.
+    const end = start + (text.trimEnd() || text).length;
+    if (kind !== 'unchanged') highlights.push({ start, end, ...appearances[kind] });
     start += text.length;
   }
   return highlights;

@@ -20,7 +20,7 @@ export function ElementText({ element, scale, highlights }: ElementTextProps): R
       lang={element.lang}
       isBold={element.type === 'heading'}
       scale={scale}
-      color={element.isOmitted ? 'tertiaryText' : 'primaryText'}
+      color={element.isOmitted ? 'secondaryText' : 'primaryText'}
       textAlign={getElementTextAlign(element)}
       emphasisRanges={element.emphasisRanges}
       highlights={highlights}

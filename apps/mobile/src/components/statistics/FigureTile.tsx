@@ -8,11 +8,11 @@ import { Card } from '../ui/Card';
 export function FigureTile({ label, value }: { label: string; value: number }): ReactElement {
   return (
     <Card isRaised accessible aria-label={`${label}: ${value}`} style={styles.tile}>
-      <AppText variant="sheetTitle" align="center">
-        {value}
-      </AppText>
       <AppText variant="metadata" color="tertiaryText" align="center">
         {label}
+      </AppText>
+      <AppText variant="sheetTitle" align="center">
+        {value}
       </AppText>
     </Card>
   );

@@ -12,6 +12,12 @@ const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as con
 /** The most that system text size enlarges a label in a control that cannot grow with it. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
 
+/** Titles are large already, and a long word in them must still fit a phone's width. */
+const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.2,
+  sheetTitle: 1.4,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -40,7 +46,11 @@ export function AppText({
     textAlign: TEXT_ALIGNMENTS[align],
   };
   return (
-    <Text {...textProps} style={[baseStyle, style]}>
+    <Text
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant]}
+      {...textProps}
+      style={[baseStyle, style]}
+    >
       {direction === 'rtl' && getRightToLeftPrefix(text)}
       {children}
     </Text>

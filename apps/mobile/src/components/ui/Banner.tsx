@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -26,13 +27,23 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { text, tint } = TONE_COLORS[tone];
+  const hasLargeText = useHasLargeText();
   useAnnouncement(message);
   return (
-    <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
-      <Icon name={icon} color={text} />
-      <AppText role="alert" variant="caption" style={styles.message}>
-        {message}
-      </AppText>
+    <View
+      style={[
+        styles.banner,
+        hasLargeText && styles.stackedBanner,
+        { backgroundColor: colors[tint] },
+        style,
+      ]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} color={text} />
+        <AppText role="alert" variant="caption" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && <TextLink {...action} />}
     </View>
   );
@@ -42,10 +53,18 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: SIZES.input,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.input,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  stackedBanner: { flexDirection: 'column', alignItems: 'stretch' },
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.input,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

@@ -13,5 +13,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
 });

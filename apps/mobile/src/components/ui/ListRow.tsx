@@ -2,6 +2,7 @@ import { SIZES, SPACING } from '@fanoos/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -10,7 +11,7 @@ export interface ListRowProps {
   title: string;
   onPress: () => void;
   subtitle?: string;
-  /** The current setting, shown at the end of the row. */
+  /** The current setting, shown at the end of the row, or below the title under large text. */
   value?: string;
   icon?: IconName;
   /** Replaces the chevron. Pass null for a row that acts in place. */
@@ -33,6 +34,7 @@ export function ListRow({
   isDestructive,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role={role}
@@ -57,8 +59,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value && hasLargeText ? (
+          <AppText variant="caption" color="secondaryText">
+            {value}
+          </AppText>
+        ) : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <AppText
           variant="caption"
           color="secondaryText"

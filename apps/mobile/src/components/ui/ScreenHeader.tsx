@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_FONT_SCALE_LIMIT } from './AppText';
 import { IconButton } from './IconButton';
 
 export function BackButton({ isClose }: { isClose?: boolean }): ReactElement {
@@ -34,7 +34,13 @@ export function ScreenHeader({ title, isModal, action }: ScreenHeaderProps): Rea
       <BackButton isClose={isModal} />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="rowTitle" align="center" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="rowTitle"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             {title}
           </AppText>
         )}

@@ -1,6 +1,6 @@
 import { DURATIONS, RADII, SIZES, SPACING } from '@fanoos/design-tokens';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,6 @@ const APPEARANCES: Record<Toast['tone'], { icon: IconName; tone: Tone }> = {
 
 function ToastCard({ message: { toast } }: { message: ToastMessage }): ReactElement | null {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   if (!toast) return null;
   const action = toast.action && {
     label: toast.action.label,
@@ -29,22 +28,23 @@ function ToastCard({ message: { toast } }: { message: ToastMessage }): ReactElem
     },
   };
   return (
-    <View style={[styles.frame, { marginTop: insets.top }]}>
+    <Pressable accessible={false} onPress={() => hideMessage()} style={styles.frame}>
       <Banner
         {...APPEARANCES[toast.tone]}
         message={toast.message}
         action={action}
         style={styles.card}
       />
-    </View>
+    </Pressable>
   );
 }
 
 export function ToastHost(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
   return (
     <FlashMessage
-      position="top"
+      position={{ top: insets.top }}
       animated={!isMotionReduced}
       animationDuration={DURATIONS.toast}
       duration={DURATIONS.toastDisplay}
@@ -54,7 +54,8 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  frame: { width: '100%', maxWidth: SIZES.dialogWidth, alignSelf: 'center', padding: SPACING.sm },
+  // Only as wide as its text, which usually leaves the header's buttons uncovered.
+  frame: { maxWidth: SIZES.dialogWidth, alignSelf: 'center', padding: SPACING.sm },
   card: {
     borderRadius: RADII.row,
     borderWidth: 1,

@@ -35,15 +35,21 @@ function createExcerpt(element: ScriptElement): Excerpt {
   return { text, lang: element.lang };
 }
 
+function hasText(element: ScriptElement): boolean {
+  return element.text.trim() !== '';
+}
+
 export function summarizeScript(document: ScriptDocument, pageCount: number): ScriptSummary {
   const { script, elements } = document;
   const scenes = listScenes(document);
   const savedIndex = elements.findIndex(({ id }) => id === script.lastPosition?.elementId);
   const positionIndex = Math.max(savedIndex, 0);
-  const scene = findSceneAtIndex(scenes, positionIndex);
-  const excerptElement = elements
-    .slice(scene ? scene.startIndex + 1 : 0, positionIndex + 1)
-    .findLast(element => element.text.trim() !== '');
+  // A position before the first heading, such as a "FADE IN:", counts as the first scene.
+  const scene = findSceneAtIndex(scenes, positionIndex) ?? scenes[0];
+  const bodyStartIndex = scene ? scene.startIndex + 1 : 0;
+  const excerptElement =
+    elements.slice(bodyStartIndex, positionIndex + 1).findLast(hasText) ??
+    elements.slice(bodyStartIndex, scene?.endIndex).find(hasText);
   return {
     id: script.id,
     title: script.title,

@@ -43,6 +43,15 @@ export const selectPinCounts = createSelector([selectScriptNotes], notes => {
   return counts;
 });
 
+/** The ids of the scenes that hold an unresolved note. */
+export const selectPinnedSceneIds = createSelector(
+  [selectPinCounts, (state: AppState) => selectOpenScript(state).outline],
+  (pinCounts, { elementIndexes, sceneIds }) => {
+    const indexes = [...pinCounts.keys()].flatMap(id => elementIndexes.get(id) ?? []);
+    return new Set(indexes.map(index => sceneIds[index]));
+  },
+);
+
 export const selectUnreadNoteIds = createSelector([selectScriptNotes], notes =>
   notes.filter(note => note.seenAt === null).map(note => note.id),
 );

@@ -11,13 +11,15 @@ import { selectSceneCaptures } from '../capture/captureSelectors';
 import { captureChanged } from '../capture/capturesSlice';
 import { jumpRequested } from '../editor/editorSlice';
 import { editDocument, editProductionData, showUndoToast } from '../openScript/editThunks';
+import { selectPagination } from '../openScript/openScriptSelectors';
 import type { AppThunk } from '../store';
 
 export function moveSceneToIndex(sceneId: string, targetIndex: number): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
     dispatch(editDocument(document => moveScene(document, sceneId, targetIndex)));
     dispatch(jumpRequested(sceneId));
-    dispatch(showUndoToast(i18n.t('scenes:move.done')));
+    const page = selectPagination(getState()).sceneExtents.get(sceneId)?.pageNumber;
+    dispatch(showUndoToast(i18n.t('scenes:move.done', { page })));
   };
 }
 

@@ -82,12 +82,14 @@ export function NoteForm({ elementId, lineText, language, onClose }: NoteFormPro
             {length} / {MAX_PASSAGE_LENGTH}
           </bdi>
         </span>
-        <Button variant="text" onClick={onClose}>
-          {t('notes.cancel')}
-        </Button>
-        <Button type="submit" disabled={!canSend}>
-          {t('notes.send')}
-        </Button>
+        <div className="note-form-buttons">
+          <Button variant="text" onClick={onClose}>
+            {t('notes.cancel')}
+          </Button>
+          <Button type="submit" disabled={!canSend}>
+            {t('notes.send')}
+          </Button>
+        </div>
       </footer>
     </form>
   );

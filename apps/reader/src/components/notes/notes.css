@@ -44,6 +44,12 @@
   box-shadow: 0 4px var(--neutralEdge);
 }
 
+.note-form-buttons {
+  display: flex;
+  align-items: center;
+  gap: var(--space-xs);
+}
+
 /* Containment keeps a keystroke from laying out the whole script again. */
 .note-form :is(textarea, bdi) {
   display: block;

@@ -1,3 +1,4 @@
+import { DURATIONS } from '@fanoos/design-tokens';
 import {
   buildAction,
   buildCharacter,
@@ -7,7 +8,13 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { getElementPairs } from '../../../test-utils/elementQueries';
-import { fillField, openTool, press, renderEditor } from '../../../test-utils/renderApp';
+import {
+  advanceTime,
+  fillField,
+  openTool,
+  press,
+  renderEditor,
+} from '../../../test-utils/renderApp';
 import { createMentionExcerpt } from '../mentionExcerpt';
 
 const document = buildDocument([
@@ -37,8 +44,15 @@ it('renames the cues and only the ticked mentions', async () => {
   expect(listTexts(store)).toEqual(['Sam passes a WILLOW.', 'SAM (V.O.)', 'It will rain.', 'MAYA']);
 });
 
+it('returns to the script after a rename', async () => {
+  await renameWill('Sam');
+
+  expect(screen.getByRole('button', { name: 'Tools' })).toBeOnTheScreen();
+});
+
 it('undoes a rename of every mention in one step', async () => {
   const store = await renameWill('Sam', 'Select all');
+  await advanceTime(2 * DURATIONS.toastDisplay);
 
   await press('Undo');
 

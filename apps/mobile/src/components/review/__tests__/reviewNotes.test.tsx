@@ -119,3 +119,12 @@ it('leads from the empty list to inviting a reader', async () => {
 
   expect(screen.getByLabelText('Reader’s email')).toBeOnTheScreen();
 });
+
+it('marks the scene of an unresolved note in the Navigator', async () => {
+  const { services } = await renderEditorWithInvite();
+  await addReaderNote(services, 'line-2', 'Why rain?');
+
+  await press('Scenes');
+
+  expect(screen.getByHintText(/Review notes$/)).toHaveAccessibleName(/^Scene 1:/);
+});

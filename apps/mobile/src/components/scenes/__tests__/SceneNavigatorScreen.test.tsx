@@ -190,3 +190,20 @@ describe('the data of a deleted scene', () => {
     expect(selectProductionData(store.getState()).shots).toMatchObject([{ sceneId: 'roof' }]);
   });
 });
+
+it('names the page to which a scene has moved', async () => {
+  await openNavigator();
+
+  await runSceneCommand(1, 'Move down');
+
+  expect(screen.getByText('Scene moved to page 1')).toBeOnTheScreen();
+});
+
+it('leads back to a script that has no scenes', async () => {
+  await renderEditor(buildDocument([buildAction()]));
+  await press('Scenes');
+
+  await press('Back to the script');
+
+  expect(screen.getByRole('button', { name: 'Tools' })).toBeOnTheScreen();
+});
