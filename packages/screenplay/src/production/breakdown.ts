@@ -13,7 +13,7 @@ import { upsertRecord } from './records';
 
 export type BreakdownSuggestion = Pick<BreakdownItem, 'category' | 'label' | 'elementId'>;
 
-export interface BreakdownHighlight {
+interface BreakdownHighlight {
   category: BreakdownCategory;
   start: number;
   end: number;

@@ -7,7 +7,7 @@ import { listShotTakes } from './takes';
 import { hasTimecodeFormat, parseTimecode } from './timecode';
 
 /** The fields of a take that its form edits. */
-export type TakeFields = Omit<Take, 'id' | 'shotId' | 'createdAt'>;
+type TakeFields = Omit<Take, 'id' | 'shotId' | 'createdAt'>;
 
 /** The take form's values as typed. An empty timecode is allowed. */
 export const takeDraftSchema = z.object({
@@ -27,7 +27,7 @@ export type TakeDraft = z.infer<typeof takeDraftSchema>;
 
 type TimecodeError = 'invalidTimecode' | 'frameOutOfRange';
 
-export interface TakeDraftErrors {
+interface TakeDraftErrors {
   number?: 'invalidNumber' | 'duplicateNumber';
   tcIn?: TimecodeError;
   tcOut?: TimecodeError | 'outBeforeIn';

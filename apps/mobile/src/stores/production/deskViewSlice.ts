@@ -5,7 +5,7 @@ import { scriptOpened } from '../openScript/openScriptActions';
 
 export const SCRIPT_MODES = ['read', 'line', 'tag'] as const;
 
-export type ScriptMode = (typeof SCRIPT_MODES)[number];
+type ScriptMode = (typeof SCRIPT_MODES)[number];
 
 /** What a tap or a drag on the script does. Every tool but "draw" changes the selected line. */
 export type LiningTool = 'draw' | 'moveStart' | 'moveEnd' | 'offCamera';

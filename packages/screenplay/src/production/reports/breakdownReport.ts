@@ -4,6 +4,7 @@ import type { ScriptDocument } from '../../document/scriptDocument';
 import type { PrintDocument } from '../../print/renderPrintHtml';
 import { groupBreakdown, type BreakdownGroup } from '../breakdown';
 import type { BreakdownCategory, ProductionData } from '../productionData';
+import { splitByScene } from './splitByScene';
 import type { TableRow } from './tableLayout';
 import { buildTableReport, type ReportHeader } from './tableReport';
 
@@ -72,7 +73,9 @@ export function buildBreakdownReport(
     rows: [
       { kind: 'section', cells: [{ text: labels.wholeScript, isBold: true }] },
       ...buildEntryRows(groupBreakdown(data, scenes), labels, { listsScenes: true }),
-      ...scenes.flatMap(scene => buildSceneRows(scene, data, labels)),
+      ...splitByScene(data, scenes).flatMap(({ scene, sceneData }) =>
+        buildSceneRows(scene, sceneData, labels),
+      ),
     ],
   });
 }

@@ -4,6 +4,7 @@ import { paginateScript } from '../../pagination/paginateScript';
 import { listCoverageSpans, type CoverageSpan } from '../coverage';
 import type { ElementExtent } from '../coveragePath';
 import type { ProductionData } from '../productionData';
+import { splitByScene } from './splitByScene';
 
 /** The part of a coverage line that lies on one page. Extents are in points on that page. */
 export interface PageSegment {
@@ -31,8 +32,9 @@ export function layoutLinedPages(document: ScriptDocument, data: ProductionData)
   });
 
   const segmentsByPage = pages.map((): PageSegment[] => []);
-  for (const { startIndex, endIndex } of listScenes(document)) {
-    const spans = listCoverageSpans(data, document.elements.slice(startIndex, endIndex));
+  for (const { scene, sceneData } of splitByScene(data, listScenes(document))) {
+    const { startIndex, endIndex } = scene;
+    const spans = listCoverageSpans(sceneData, document.elements.slice(startIndex, endIndex));
     for (const span of spans) {
       const spanExtents = extentsByElementIndex
         .slice(startIndex + span.firstIndex, startIndex + span.lastIndex + 1)

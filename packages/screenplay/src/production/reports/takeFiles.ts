@@ -13,7 +13,7 @@ interface TakeRow {
 /** Maps each column's name to its cell, in column order. */
 type Columns = Record<string, (row: TakeRow) => string>;
 
-export interface AleExport {
+interface AleExport {
   content: string;
   /** Avid needs both timecodes, so takes without them are left out. */
   omittedTakeCount: number;

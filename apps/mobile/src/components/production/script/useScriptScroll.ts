@@ -2,7 +2,7 @@ import { useMemo, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { Gesture, type NativeGesture } from 'react-native-gesture-handler';
 
-export interface ScrollMetrics {
+interface ScrollMetrics {
   offset: number;
   viewportHeight: number;
   contentHeight: number;
