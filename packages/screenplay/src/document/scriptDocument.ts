@@ -16,12 +16,15 @@ const sceneSchema = z.object({
 
 export type Scene = z.infer<typeof sceneSchema>;
 
-export const elementsSchema = z
-  .array(elementSchema)
-  .min(1)
-  .refine(elements => new Set(elements.map(element => element.id)).size === elements.length, {
-    error: 'element ids must be unique',
-  });
+/** Compiled, because validating the elements is a large part of opening a script. */
+export const elementsSchema = z.compile(
+  z
+    .array(elementSchema)
+    .min(1)
+    .refine(elements => new Set(elements.map(element => element.id)).size === elements.length, {
+      error: 'element ids must be unique',
+    }),
+);
 
 export const scriptDocumentSchema = z.object({
   script: scriptSchema,
