@@ -1,5 +1,6 @@
 import { getTerm } from '../languages/terms';
 import type { ElementType, EmphasisRange, EmphasisStyle, ScriptElement } from './element';
+import { findStyleChangeIndex, listStyleChanges } from './styleChanges';
 
 export interface StyledRun extends Record<EmphasisStyle, boolean> {
   text: string;
@@ -33,32 +34,6 @@ export function getDisplayText(
   return isUppercase ? toDisplayUppercase(element.text) : element.text;
 }
 
-/** An offset at which a range of `style` starts (`delta` 1) or ends (`delta` -1). */
-interface StyleBoundary {
-  offset: number;
-  style: EmphasisStyle;
-  delta: 1 | -1;
-}
-
-/** Clips `ranges` to the offsets from `start` to `end` and lists their boundaries in order. */
-function listStyleBoundaries(
-  ranges: readonly EmphasisRange[],
-  start: number,
-  end: number,
-): StyleBoundary[] {
-  const boundaries: StyleBoundary[] = [];
-  for (const range of ranges) {
-    const clippedStart = Math.max(range.start, start);
-    const clippedEnd = Math.min(range.end, end);
-    if (clippedStart >= clippedEnd) continue;
-    boundaries.push(
-      { offset: clippedStart, style: range.style, delta: 1 },
-      { offset: clippedEnd, style: range.style, delta: -1 },
-    );
-  }
-  return boundaries.sort((first, second) => first.offset - second.offset);
-}
-
 /** Splits `text`, from offset `start` to `end`, wherever its emphasis changes. */
 export function splitStyledRuns(
   text: string,
@@ -66,24 +41,17 @@ export function splitStyledRuns(
   start = 0,
   end = text.length,
 ): StyledRun[] {
-  const boundaries = listStyleBoundaries(emphasisRanges, start, end);
-  const openCounts: Record<EmphasisStyle, number> = { bold: 0, italic: 0, underline: 0 };
+  const changes = listStyleChanges(emphasisRanges);
+  const windowChanges = changes.slice(
+    findStyleChangeIndex(changes, start),
+    findStyleChangeIndex(changes, end) + 1,
+  );
   const runs: StyledRun[] = [];
-  let runStart = start;
-  for (let index = 0; runStart < end; index += 1) {
-    const boundary = boundaries[index];
-    const runEnd = boundary?.offset ?? end;
-    if (runEnd > runStart) {
-      runs.push({
-        text: text.slice(runStart, runEnd),
-        start: runStart,
-        bold: openCounts.bold > 0,
-        italic: openCounts.italic > 0,
-        underline: openCounts.underline > 0,
-      });
-    }
-    if (boundary) openCounts[boundary.style] += boundary.delta;
-    runStart = runEnd;
-  }
+  windowChanges.forEach(({ offset, bold, italic, underline }, index) => {
+    const runStart = Math.max(offset, start);
+    const runEnd = windowChanges[index + 1]?.offset ?? end;
+    if (runStart >= runEnd) return;
+    runs.push({ text: text.slice(runStart, runEnd), start: runStart, bold, italic, underline });
+  });
   return runs;
 }

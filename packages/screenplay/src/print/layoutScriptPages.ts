@@ -81,15 +81,15 @@ function layoutHeader(pageNumber: number, context: PageContext): PrintLine[] {
 
 function toPrintLine(line: PageLine): PrintLine {
   const { kind, element, offset, isBold, top, height, left, width, textAlign } = line;
-  const ranges = (kind === 'text' ? element.emphasisRanges : undefined)?.map(range => ({
-    style: range.style,
-    start: range.start - offset,
-    end: range.end - offset,
-  }));
+  const ranges = kind === 'text' ? element.emphasisRanges : undefined;
   // The paginator gives a tab the width of one character.
-  const runs = splitStyledRuns(line.text.trimEnd().replaceAll('\t', ' '), ranges).map(run =>
-    isBold ? { ...run, bold: true } : run,
-  );
+  const text = line.text.trimEnd().replaceAll('\t', ' ');
+  const elementRuns = splitStyledRuns(element.text, ranges, offset, offset + text.length);
+  const runs = elementRuns.map((run, index) => {
+    const start = run.start - offset;
+    const end = (elementRuns[index + 1]?.start ?? Infinity) - offset;
+    return { ...run, text: text.slice(start, end), start, bold: run.bold || isBold };
+  });
   return { runs, language: element.lang, top, height, left, width, textAlign };
 }
 
