@@ -29,11 +29,11 @@ export function PromptSheet({
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const error = validate(text.trim());
 
-  const submitText = (): void => {
+  const submitText = (submittedText: string): void => {
     setWasSubmitted(true);
-    if (error) return;
+    if (validate(submittedText.trim())) return;
     onClose();
-    onSubmit(text.trim());
+    onSubmit(submittedText.trim());
   };
 
   return (
@@ -44,11 +44,12 @@ export function PromptSheet({
         label={label}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submitText}
+        // In an overlay, this handler's `text` can be one keystroke old.
+        onSubmitEditing={event => submitText(event.nativeEvent.text)}
         returnKeyType="done"
         error={wasSubmitted ? error : null}
       />
-      <Button label={submitLabel} onPress={submitText} />
+      <Button label={submitLabel} onPress={() => submitText(text)} />
     </Sheet>
   );
 }

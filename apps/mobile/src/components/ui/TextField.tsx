@@ -28,17 +28,18 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 /**
- * Props reach an overlay's content one render late, and a stale `value` would undo a keystroke.
- * This echoes typed text at once, and follows `value` whenever that changes.
+ * Props reach an overlay's content late, and a stale `value` would undo the keystrokes after it.
+ * This shows the latest typed text until `value` catches up or changes to text that was not typed.
  */
 function useEchoedText(value: string): [string, (text: string) => void] {
-  const [text, setText] = useState(value);
+  const [pendingTexts, setPendingTexts] = useState<string[]>([]);
   const [lastValue, setLastValue] = useState(value);
   if (value !== lastValue) {
+    const pendingIndex = pendingTexts.indexOf(value);
     setLastValue(value);
-    setText(value);
+    setPendingTexts(pendingIndex === -1 ? [] : pendingTexts.slice(pendingIndex + 1));
   }
-  return [text, setText];
+  return [pendingTexts.at(-1) ?? value, text => setPendingTexts(texts => [...texts, text])];
 }
 
 export function TextField({
