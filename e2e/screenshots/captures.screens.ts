@@ -24,9 +24,11 @@ test('captures in the editor and the inbox', async ({ app, page, captureScreen }
     await app.press('actions.save');
   }
   await app.openTool('capture:inbox.title');
+  await app.waitForToastToClose('capture:saved');
   await captureScreen('captures-sheet');
   await app.getControl('capture:attach', 'button', { number: 1 }).first().click();
   await app.openTool('scenes:panel.title');
+  await app.waitForToastToClose('capture:attached', { number: 1 });
   await captureScreen('captures-attached');
   await app.press('actions.back');
   await app.press('actions.back');

@@ -11,11 +11,13 @@ test('checkpoints', async ({ app, page, captureScreen }) => {
   await captureScreen('history-checkpoint-name');
   await app.getControl('history:checkpoints.name', 'textbox').fill(checkpointName);
   await app.press('actions.save');
+  await app.waitForToastToClose('history:checkpoints.created');
   await checkpointRow.click();
   await captureScreen('history-preview-unchanged');
   await app.press('history:restore.action');
   await captureScreen('history-restore');
   await app.press('history:restore.confirm');
+  await app.waitForToastToClose('history:restore.done');
 
   const action = app.getInputs('action').nth(1);
   const [firstSentence] = (await action.inputValue()).split(/(?<=[.।]) /);

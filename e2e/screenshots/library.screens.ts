@@ -5,6 +5,8 @@ test('empty Library and New Script', async ({ app, captureScreen }) => {
   await app.press('library:newScript');
   await app.press('library:bilingual.title', 'switch');
   await app.press('library:startWriting');
+  await captureScreen('library-new-script-untitled');
+  await app.getControl('library:titleField.label', 'textbox').fill('Night Market');
   await captureScreen('library-new-script');
 });
 

@@ -53,10 +53,6 @@ function addNote(page, elementType, body, { isDetached = false } = {}) {
   );
 }
 
-function waitForToastToClose({ page, t }, key, options?) {
-  return page.getByText(t(key, options)).waitFor({ state: 'hidden' });
-}
-
 test.beforeEach(({ app }) =>
   app.page.evaluate(() => fanoosDev.services.apiSource.setValue('memory')),
 );
@@ -84,6 +80,7 @@ test('review manager', async ({ app, page, captureScreen }) => {
   await captureScreen('review-manager-empty');
   await inviteReader(app);
   await app.press('actions.close');
+  await app.waitForToastToClose('review:send.done', { email: READER_EMAIL });
   await captureScreen('review-manager-close');
   await app.press('review:close.confirm');
   await app.press('review:invite.inviteAgain');
@@ -117,7 +114,7 @@ test('review notes', async ({ app, page, captureScreen }) => {
   await inviteReader(app);
   await app.press('actions.back');
   await app.press('actions.back');
-  await waitForToastToClose(app, 'review:send.done', { email: READER_EMAIL });
+  await app.waitForToastToClose('review:send.done', { email: READER_EMAIL });
   await addNote(page, 'action', actionNote);
   await addNote(page, 'dialogue', dialogueNote);
   await addNote(page, 'parenthetical', detachedNote, { isDetached: true });
@@ -145,7 +142,7 @@ test('deleted script whose review is still open', async ({ app, page, captureScr
   await app.press('actions.delete');
   await page.getByText(app.t('library:delete.message')).waitFor();
   await app.press('actions.delete');
-  await waitForToastToClose(app, 'review:send.done', { email: READER_EMAIL });
+  await app.waitForToastToClose('review:send.done', { email: READER_EMAIL });
   await captureScreen('review-closure-pending');
 });
 

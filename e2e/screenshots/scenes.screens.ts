@@ -76,7 +76,7 @@ test('locked numbers and unattached data', async ({ app, page, captureScreen }) 
   await app.press('scenes:rowMenu', 'button', { number: 1 });
   await app.press('scenes:delete.action');
   await captureScreen('scenes-deleted');
-  await page.getByText(app.t('scenes:delete.done')).waitFor({ state: 'hidden' });
+  await app.waitForToastToClose('scenes:delete.done');
   await captureScreen('scenes-locked');
   await app.press('scenes:unlock.action');
   await captureScreen('scenes-unlock');

@@ -58,7 +58,7 @@ export class AppDriver {
 
   async openTool(key: string) {
     await this.press('editor:tools.title');
-    await this.press(key);
+    await this.page.getByRole('dialog').locator(this.getControl(key)).click();
   }
 
   async importFile(name: string, content: string | Buffer) {
@@ -67,6 +67,10 @@ export class AppDriver {
     await (
       await fileChooser
     ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  }
+
+  async waitForToastToClose(key: string, options = {}) {
+    await this.page.getByText(this.t(key, options)).waitFor({ state: 'hidden' });
   }
 
   async setStorageFault(fault: string) {
