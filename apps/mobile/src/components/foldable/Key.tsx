@@ -6,7 +6,8 @@ import { createStyleHook } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
-import { DOTTED_CIRCLE } from './keyLayouts';
+
+const ARABIC_VOWEL_MARK = /[\u064B-\u065F\u0670]/;
 
 interface KeyProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onPressOut'> {
   label: string;
@@ -17,9 +18,9 @@ interface KeyProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'onP
   kind?: 'character' | 'function' | 'active';
 }
 
-/** A combining mark is too small to tell from its neighbours at the size of a letter. */
+/** Arabic vowel marks are too small to tell apart at the size of a letter. */
 function getCaptionVariant(caption: string, span: number): TextVariant {
-  if (caption.startsWith(DOTTED_CIRCLE)) return 'sheetTitle';
+  if (ARABIC_VOWEL_MARK.test(caption)) return 'sheetTitle';
   return span === 1 ? 'lead' : 'captionStrong';
 }
 

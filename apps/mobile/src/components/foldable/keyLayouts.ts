@@ -74,9 +74,7 @@ export function getKeyRows(language: Language, layer: KeyLayer, isShifted: boole
   return rows.map(row => Array.from(isShifted ? row.toUpperCase() : row));
 }
 
-export const DOTTED_CIRCLE = '◌';
-
 /** A combining mark is drawn on a dotted circle. */
 export function getKeyCaption(character: string): string {
-  return /\p{M}/u.test(character) ? DOTTED_CIRCLE + character : character;
+  return /\p{M}/u.test(character) ? `◌${character}` : character;
 }

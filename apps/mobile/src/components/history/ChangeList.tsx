@@ -1,5 +1,5 @@
 import { SIZES, SPACING } from '@fanoos/design-tokens';
-import type { ElementChange } from '@fanoos/screenplay';
+import { getDisplayText, type ElementChange } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,6 +34,10 @@ function ChangeRow({
   const { kind, element, newIndex, segments } = change;
   const isFormatOnly =
     kind === 'changed' && segments.every(segment => segment.kind === 'unchanged');
+  const displayedSegments = segments.map(segment => ({
+    ...segment,
+    text: getDisplayText({ type: element.type, lang: element.lang, text: segment.text }),
+  }));
 
   return (
     <View style={styles.row}>
@@ -52,7 +56,7 @@ function ChangeRow({
         )}
       </View>
       {segments.length > 0 ? (
-        <DiffText segments={segments} lang={element.lang} />
+        <DiffText segments={displayedSegments} lang={element.lang} />
       ) : (
         <AppText color="tertiaryText">{t('preview.emptyLine')}</AppText>
       )}

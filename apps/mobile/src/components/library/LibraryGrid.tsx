@@ -3,9 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColumnCount } from './useColumnCount';
+import { COLUMN_GAP, useLibraryColumns } from './useLibraryColumns';
 
-const CELL_PADDING = 6;
+const CELL_PADDING = COLUMN_GAP / 2;
 
 interface LibraryGridProps<Item> {
   items: readonly Item[];
@@ -22,7 +22,7 @@ export function LibraryGrid<Item extends { id: string }>({
   header,
   emptyState,
 }: LibraryGridProps<Item>): ReactElement {
-  const columnCount = useColumnCount();
+  const { columnCount } = useLibraryColumns();
   return (
     <FlashList
       data={items}

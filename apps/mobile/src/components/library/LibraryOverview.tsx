@@ -9,7 +9,7 @@ import { CaptureDraftNotice } from '../capture/CaptureDraftNotice';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ContinueCard } from './ContinueCard';
 import { LibraryNotices } from './LibraryNotices';
-import { MIN_COLUMN_WIDTH, useColumnCount } from './useColumnCount';
+import { useLibraryColumns } from './useLibraryColumns';
 import { useScriptActions } from './useScriptActions';
 
 export type LibraryTab = 'scripts' | 'captures';
@@ -34,7 +34,7 @@ export function LibraryOverview({
   const { openEditor } = useScriptActions();
   const summaries = useAppSelector(selectScriptSummaries);
   const captureCount = useAppSelector(state => state.captures.items.length);
-  const isWide = useColumnCount() > 1;
+  const { columnCount, columnWidth } = useLibraryColumns();
   const [lastDraft] = summaries;
 
   return (
@@ -42,9 +42,13 @@ export function LibraryOverview({
       <LibraryNotices />
       <CaptureDraftNotice />
       {lastDraft && !isSearching && (
-        <ContinueCard summary={lastDraft} isWide={isWide} onPress={() => openEditor(lastDraft)} />
+        <ContinueCard
+          summary={lastDraft}
+          isWide={columnCount > 1}
+          onPress={() => openEditor(lastDraft)}
+        />
       )}
-      <View style={isWide && styles.wideTabs}>
+      <View style={{ width: columnWidth }}>
         <SegmentedControl
           role="tab"
           options={[
@@ -61,5 +65,4 @@ export function LibraryOverview({
 
 const styles = StyleSheet.create({
   root: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  wideTabs: { width: MIN_COLUMN_WIDTH, marginTop: SPACING.sm },
 });

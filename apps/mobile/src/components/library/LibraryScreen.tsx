@@ -1,8 +1,6 @@
-import { SPACING } from '@fanoos/design-tokens';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { loadLibrary } from '../../stores/library/libraryThunks';
@@ -10,16 +8,13 @@ import { CaptureInbox } from '../capture/CaptureInbox';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { StorageFailureState } from '../ui/StorageFailureState';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryOverview, type LibraryTab } from './LibraryOverview';
+import { LibrarySkeleton } from './LibrarySkeleton';
 import { NewScriptSheet } from './NewScriptSheet';
 import { ScriptList } from './ScriptList';
-
-/** The Continue card, the tabs and three rows. */
-const SKELETON_HEIGHTS = [136, 40, 84, 84, 84];
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation(['library', 'capture']);
@@ -32,13 +27,7 @@ export function LibraryScreen(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
 
   function renderContent(): ReactElement {
-    if (status === 'loading') {
-      return (
-        <View style={styles.skeleton}>
-          <Skeleton heights={SKELETON_HEIGHTS} />
-        </View>
-      );
-    }
+    if (status === 'loading') return <LibrarySkeleton />;
     if (status !== 'ready') {
       return (
         <StorageFailureState
@@ -88,5 +77,3 @@ export function LibraryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { paddingHorizontal: SPACING.lg } });

@@ -32,12 +32,14 @@ function listHighlights(segments: readonly DiffSegment[], colors: Colors): TextH
     },
   };
   const highlights: TextHighlight[] = [];
-  let start = 0;
+  let offset = 0;
   for (const { kind, text } of segments) {
-    // The space after a word stays unmarked, unless spaces are the whole change.
-    const end = start + (text.trimEnd() || text).length;
+    // The spaces around a word stay unmarked, unless they are the whole change.
+    const markedText = text.trim() || text;
+    const start = offset + text.indexOf(markedText);
+    const end = start + markedText.length;
     if (kind !== 'unchanged') highlights.push({ start, end, ...appearances[kind] });
-    start += text.length;
+    offset += text.length;
   }
   return highlights;
 }

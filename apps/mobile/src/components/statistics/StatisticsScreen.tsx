@@ -36,9 +36,11 @@ export function StatisticsScreen(): ReactElement {
   function toDurationBar(label: string, minuteCount: number): Bar {
     const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
     const minutes = minuteCount % MINUTES_PER_HOUR;
-    const valueText =
-      hours > 0 ? t('duration.hours', { hours, minutes }) : t('duration.minutes', { minutes });
-    return { label, value: minuteCount, valueText };
+    const parts = [
+      hours > 0 && t('duration.hours', { hours }),
+      (minutes > 0 || hours === 0) && t('duration.minutes', { minutes }),
+    ];
+    return { label, value: minuteCount, valueText: parts.filter(Boolean).join(' ') };
   }
 
   const durationBars = [

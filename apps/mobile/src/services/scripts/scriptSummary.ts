@@ -10,7 +10,7 @@ import {
 } from '@fanoos/screenplay';
 import { z } from 'zod';
 
-const MAX_EXCERPT_LENGTH = 120;
+const MAX_EXCERPT_LENGTH = 180;
 
 const excerptSchema = z.object({ text: z.string(), lang: languageSchema });
 
@@ -23,7 +23,7 @@ export const scriptSummarySchema = scriptSchema
     revision: revisionSchema.nullable(),
     pageCount: z.int(),
     sceneCount: z.int(),
-    /** The scene and the element at the saved position. */
+    /** The scene and the element at the saved position, or the last ones with text before it. */
     scene: excerptSchema.extend({ number: z.string() }).nullable(),
     excerpt: excerptSchema.nullable(),
   });
@@ -31,8 +31,9 @@ export const scriptSummarySchema = scriptSchema
 export type ScriptSummary = z.infer<typeof scriptSummarySchema>;
 
 function createExcerpt(element: ScriptElement): Excerpt {
-  const text = Array.from(getDisplayText(element)).slice(0, MAX_EXCERPT_LENGTH).join('');
-  return { text, lang: element.lang };
+  const characters = Array.from(getDisplayText(element));
+  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return { text: characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis, lang: element.lang };
 }
 
 function hasText(element: ScriptElement): boolean {
@@ -43,7 +44,7 @@ export function summarizeScript(document: ScriptDocument, pageCount: number): Sc
   const { script, elements } = document;
   const scenes = listScenes(document);
   const savedIndex = elements.findIndex(({ id }) => id === script.lastPosition?.elementId);
-  const positionIndex = Math.max(savedIndex, 0);
+  const positionIndex = elements.slice(0, Math.max(savedIndex, 0) + 1).findLastIndex(hasText);
   // A position before the first heading, such as a "FADE IN:", counts as the first scene.
   const scene = findSceneAtIndex(scenes, positionIndex) ?? scenes[0];
   const bodyStartIndex = scene ? scene.startIndex + 1 : 0;

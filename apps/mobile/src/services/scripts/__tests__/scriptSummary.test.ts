@@ -8,7 +8,7 @@ const elements = [
   buildAction({ text: 'Rain.' }),
   buildAction({ id: 'second-action', text: 'A lamp.' }),
   buildHeading({ id: 'empty-scene', text: 'INT. CABIN' }),
-  buildHeading({ text: 'EXT. SHORE' }),
+  buildHeading({ id: 'blank-heading', text: '' }),
 ];
 
 function summarizeAt(elementId) {
@@ -23,6 +23,10 @@ it('quotes the heading and the element at the saved position', () => {
 
 it('quotes the start of the first scene for a position before every heading', () => {
   expect(summarizeAt('opening')).toEqual(['EXT. DOCK', 'Rain.']);
+});
+
+it('quotes the previous scene for a position on a blank heading', () => {
+  expect(summarizeAt('blank-heading')).toEqual(['INT. CABIN', undefined]);
 });
 
 it('quotes only the heading of a scene without text', () => {
