@@ -1,5 +1,5 @@
 import { SPACING } from '@fanoos/design-tokens';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +24,8 @@ export function DailyLogScreen(): ReactElement {
   const [tab, setTab] = useState<'takes' | 'summary'>('takes');
   const log = useAppSelector(state => selectDailyLog(state, date));
   const hasTwoColumns = usePaneWidth() >= MIN_TWO_COLUMN_WIDTH;
+  // The summary mounts one frame after the takes, so that the screen opens sooner.
+  const isSummaryMounted = useDeferredValue(true, false);
 
   return (
     <Screen isWide layout="fixed" header={<ScreenHeader title={t('log.title')} />}>
@@ -50,7 +52,7 @@ export function DailyLogScreen(): ReactElement {
         )}
         {(hasTwoColumns || tab === 'summary') && (
           <View style={hasTwoColumns ? styles.sideColumn : styles.fill}>
-            <DaySummary log={log} />
+            {isSummaryMounted && <DaySummary log={log} />}
           </View>
         )}
       </View>

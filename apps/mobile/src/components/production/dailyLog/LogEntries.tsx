@@ -12,6 +12,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
 import { LogSceneRow, LogShotRow, LogTakeRow } from './LogRows';
 
+/** Every mounted row renders again when the day changes, so few are kept beyond the viewport. */
+const DRAW_DISTANCE = 150;
+
 type LogEntry =
   | { type: 'scene'; record: DailyLogScene }
   | { type: 'shot'; record: DailyLogShot }
@@ -77,6 +80,7 @@ export function LogEntries({ log }: { log: DailyLog }): ReactElement {
   return (
     <GroupedList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       items={listLogEntries(log)}
       keyExtractor={entry => entry.record.id}
       getItemType={entry => entry.type}
