@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_GAP, useLibraryColumns } from './useLibraryColumns';
 
-const CELL_PADDING = COLUMN_GAP / 2;
-
 interface LibraryGridProps<Item> {
   items: readonly Item[];
   renderCell: (item: Item) => ReactElement;
@@ -22,24 +20,32 @@ export function LibraryGrid<Item extends { id: string }>({
   header,
   emptyState,
 }: LibraryGridProps<Item>): ReactElement {
-  const { columnCount } = useLibraryColumns();
+  const { columnCount, columnWidth } = useLibraryColumns();
+  // FlashList's `numColumns` does not follow the layout direction, and a flex row does.
+  const rows = Array.from({ length: Math.ceil(items.length / columnCount) }, (_, index) =>
+    items.slice(index * columnCount, (index + 1) * columnCount),
+  );
   return (
     <FlashList
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={item => item.id}
+      data={rows}
+      keyExtractor={row => row.map(item => item.id).join()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      renderItem={({ item }) => <View style={styles.cell}>{renderCell(item)}</View>}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map(item => (
+            <View key={item.id} style={{ width: columnWidth }}>
+              {renderCell(item)}
+            </View>
+          ))}
+        </View>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg - CELL_PADDING },
-  header: { marginHorizontal: CELL_PADDING - SPACING.lg },
-  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: 10 },
+  row: { flexDirection: 'row', gap: COLUMN_GAP, paddingHorizontal: SPACING.lg, paddingBottom: 10 },
 });
