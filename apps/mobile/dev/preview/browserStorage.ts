@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 import type { FileService } from '../../src/services/files';
 import type { KeyValueStorage } from '../../src/services/storage/keyValueStorage';
@@ -14,6 +14,7 @@ export function createBrowserStorage(): KeyValueStorage {
       const values = await getMany<string | undefined>([...requestedKeys], store);
       return requestedKeys.map((key, index) => [key, values[index] ?? null]);
     },
+    multiSet: entries => setMany(entries, store),
     multiRemove: removedKeys => delMany([...removedKeys], store),
   };
 }

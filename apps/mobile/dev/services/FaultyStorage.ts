@@ -21,9 +21,11 @@ export class FaultyStorage implements KeyValueStorage {
   multiRemove: KeyValueStorage['multiRemove'] = async keys =>
     (await this.connect()).multiRemove(keys);
 
-  setItem: KeyValueStorage['setItem'] = async (key, value) => {
+  setItem: KeyValueStorage['setItem'] = (key, value) => this.multiSet([[key, value]]);
+
+  multiSet: KeyValueStorage['multiSet'] = async entries => {
     if (this.fault === 'full') throw new Error('storage is full');
-    await (await this.connect()).setItem(key, value);
+    await (await this.connect()).multiSet(entries);
   };
 
   private async connect(): Promise<KeyValueStorage> {

@@ -4,7 +4,7 @@ import { WriteFaults } from './WriteFaults';
 /** Android writes a larger value but cannot read it back. */
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 
-/** AsyncStorage as it behaves on Android: UTF-8 values, and a limit on the size of each. */
+/** AsyncStorage at its weakest: Android's UTF-8 values and size limit, and iOS's non-atomic batches. */
 export class InMemoryStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
 
@@ -32,6 +32,10 @@ export class InMemoryStorage implements KeyValueStorage {
 
   multiGet(keys: readonly string[]): Promise<(readonly [string, string | null])[]> {
     return Promise.all(keys.map(async key => [key, await this.getItem(key)] as const));
+  }
+
+  async multiSet(entries: [string, string][]): Promise<void> {
+    for (const [key, value] of entries) await this.setItem(key, value);
   }
 
   async multiRemove(keys: readonly string[]): Promise<void> {

@@ -6,9 +6,16 @@ const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 const DAY_MS = 86_400_000;
 
+/** Constructing a formatter costs far more than using it. */
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
 /** Formats in the interface language, with the Gregorian calendar and ASCII digits. */
 export function formatDate(date: Date, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(`${i18n.language}-u-ca-gregory-nu-latn`, options).format(date);
+  const locale = `${i18n.language}-u-ca-gregory-nu-latn`;
+  const cacheKey = JSON.stringify([locale, date.getTimezoneOffset(), options]);
+  const formatter = formatters.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+  formatters.set(cacheKey, formatter);
+  return formatter.format(date);
 }
 
 /** Formats as day and month, with the year when it differs from that of `now`. */

@@ -1,14 +1,35 @@
 import { RADII, SPACING } from '@fanoos/design-tokens';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/theme';
 
 interface GroupedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
-  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   renderRow: (item: Item, index: number) => ReactElement;
+}
+
+interface GroupedCellProps {
+  index: number;
+  rowCount: number;
+  children: ReactElement;
+}
+
+/** One row's share of the group's outline. */
+export function GroupedCell({ index, rowCount, children }: GroupedCellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.cell,
+        index === 0 && styles.firstCell,
+        index === rowCount - 1 && styles.lastCell,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** A virtualized list that looks like a `ListGroup`, inside the screen gutter. */
@@ -27,15 +48,9 @@ export function GroupedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.cell,
-            index === 0 && styles.firstCell,
-            index === items.length - 1 && styles.lastCell,
-          ]}
-        >
+        <GroupedCell index={index} rowCount={items.length}>
           {renderRow(item, index)}
-        </View>
+        </GroupedCell>
       )}
     />
   );

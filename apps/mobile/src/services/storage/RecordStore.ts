@@ -153,8 +153,8 @@ export class RecordStore {
     this.repairedPointers.delete(key);
 
     const obsolete = generations.slice(KEPT_GENERATION_COUNT);
-    // The record is committed, so a failed removal is no failed write. The next write repeats it.
-    await Promise.allSettled([this.removeKeys(obsolete.flatMap(old => getChunkKeys(key, old)))]);
+    // The record is committed, so the caller need not wait. The next write repeats a failed removal.
+    void Promise.allSettled([this.removeKeys(obsolete.flatMap(old => getChunkKeys(key, old)))]);
   }
 
   private async readPointerForWrite(key: string): Promise<RecordPointer> {

@@ -18,24 +18,31 @@ export function getChunkKeys(recordKey: string, generation: Generation): string[
   );
 }
 
+function splitIntoChunks(text: string): string[] {
+  const chunks: string[] = [];
+  let start = 0;
+  while (start < text.length) {
+    let end = start + MAX_CHUNK_LENGTH;
+    // Native storage encodes each value as UTF-8, which destroys half of a surrogate pair.
+    if (HIGH_SURROGATE.test(text.charAt(end - 1))) end -= 1;
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+/** The write need not be atomic, because no pointer refers to the generation yet. */
 export async function writeChunks(
   storage: KeyValueStorage,
   recordKey: string,
   generationNumber: number,
   text: string,
 ): Promise<Generation> {
-  let chunkCount = 0;
-  let start = 0;
-  while (start < text.length) {
-    let end = start + MAX_CHUNK_LENGTH;
-    // Native storage encodes each value as UTF-8, which destroys half of a surrogate pair.
-    if (HIGH_SURROGATE.test(text.charAt(end - 1))) end -= 1;
-    const chunkKey = getChunkKey(recordKey, generationNumber, chunkCount);
-    await storage.setItem(chunkKey, text.slice(start, end));
-    chunkCount += 1;
-    start = end;
-  }
-  return { number: generationNumber, chunkCount };
+  const chunks = splitIntoChunks(text);
+  await storage.multiSet(
+    chunks.map((chunk, index) => [getChunkKey(recordKey, generationNumber, index), chunk]),
+  );
+  return { number: generationNumber, chunkCount: chunks.length };
 }
 
 /** Returns null when a chunk is missing or shorter than it was written. */

@@ -1,19 +1,15 @@
 import { SPACING } from '@fanoos/design-tokens';
 import type { DailyLog, DailyLogScene, DailyLogShot, DailyLogTake } from '@fanoos/screenplay';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { formatFullDate, joinDetails } from '../../../i18n/productionLabels';
 import { getRevisionName } from '../../../i18n/revisionName';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
-import { GroupedList } from '../../ui/GroupedList';
+import { GroupedCell } from '../../ui/GroupedList';
 import { LogSceneRow, LogShotRow, LogTakeRow } from './LogRows';
-
-/** Every mounted row renders again when the day changes, so few are kept beyond the viewport. */
-const DRAW_DISTANCE = 150;
 
 type LogEntry =
   | { type: 'scene'; record: DailyLogScene }
@@ -46,11 +42,6 @@ function renderEntry({ type, record }: LogEntry): ReactElement {
 /** The day's scenes, shots and takes in shooting order. */
 export function LogEntries({ log }: { log: DailyLog }): ReactElement {
   const { t } = useTranslation('production');
-  const listRef = useRef<FlashListRef<LogEntry>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [log.date]);
 
   if (log.scenes.length === 0) {
     return (
@@ -77,17 +68,27 @@ export function LogEntries({ log }: { log: DailyLog }): ReactElement {
     </View>
   );
 
+  // A day is short enough for FlatList, which paints its first rows without measuring them.
+  const entries = listLogEntries(log);
   return (
-    <GroupedList
-      ref={listRef}
-      drawDistance={DRAW_DISTANCE}
-      items={listLogEntries(log)}
+    <FlatList
+      key={log.date}
+      data={entries}
       keyExtractor={entry => entry.record.id}
-      getItemType={entry => entry.type}
+      windowSize={3}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      renderRow={renderEntry}
+      renderItem={({ item, index }) => (
+        <GroupedCell index={index} rowCount={entries.length}>
+          {renderEntry(item)}
+        </GroupedCell>
+      )}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  header: { paddingBottom: SPACING.md },
+});
