@@ -39,7 +39,7 @@ import { InMemoryClipboard } from './services/InMemoryClipboard';
 
 export const IS_PREVIEW = Platform.OS === 'web';
 
-export type ApiSource = 'server' | 'memory';
+type ApiSource = 'server' | 'memory';
 
 /** The services, with the switches that the dev controls operate. */
 export interface DevServices extends Services {

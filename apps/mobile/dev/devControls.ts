@@ -16,7 +16,7 @@ const HINGE_THICKNESS = 8;
 /** For the benchmarks, which time the store without a screen. */
 const THUNKS = { addScript, changeText, openScript, saveNow };
 
-export type SampleName = keyof typeof SAMPLE_SCRIPTS;
+type SampleName = keyof typeof SAMPLE_SCRIPTS;
 
 /** What the dev panel and the browser tests can do to the running app. */
 export interface DevControls {

@@ -16,7 +16,7 @@ import { Autosaver } from './saving/Autosaver';
 
 export type AppState = ReturnType<typeof rootReducer>;
 
-export interface ThunkContext extends ServiceContext {
+interface ThunkContext extends ServiceContext {
   autosaver: Autosaver;
 }
 

@@ -34,7 +34,7 @@ export function spliceText(
   return setEmphasisRanges({ ...fields, text }, ranges);
 }
 
-export function appendText(element: ScriptElement, text: string): ScriptElement {
+function appendText(element: ScriptElement, text: string): ScriptElement {
   return spliceText(element, element.text.length, element.text.length, text);
 }
 

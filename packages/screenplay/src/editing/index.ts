@@ -6,9 +6,8 @@ export * from './deletion';
 export * from './dualDialogue';
 export * from './editLimitError';
 export { splitElement } from './elementEdits';
-export { isEmptyElement } from './elementText';
 export { convertActionToHeading, setElementType } from './elementType';
-export { coversEmphasisRange, normalizeEmphasisRanges } from './emphasisRanges';
+export { coversEmphasisRange } from './emphasisRanges';
 export * from './enter';
 export * from './formatting';
 export { insertText, replaceTextRange } from './insertion';
@@ -28,8 +27,8 @@ export {
   markRevision,
 } from './revisions';
 export * from './sceneData';
-export { assignLockedNumbers, lockSceneNumbers, unlockSceneNumbers } from './sceneNumbers';
-export { findMatches, replaceMatches, type SearchMatch, type SearchOptions } from './search';
+export { lockSceneNumbers, unlockSceneNumbers } from './sceneNumbers';
+export { findMatches, replaceMatches, type SearchMatch } from './search';
 export * from './statistics';
 export * from './suggestions';
 export * from './typing';

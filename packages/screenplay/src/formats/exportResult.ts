@@ -3,7 +3,7 @@ import { inferParagraphLanguage } from '../languages/paragraphLanguage';
 import type { CodeCount } from './codeCounts';
 
 /** Names content of the script that the exported file does not hold. */
-export type ExportLossCode =
+type ExportLossCode =
   | 'sceneNotes'
   | 'photos'
   /** Elements set to a language that their text does not show. */

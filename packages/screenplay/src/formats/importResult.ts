@@ -8,7 +8,7 @@ export interface ImportOptions {
 }
 
 /** Names content of the file that the script does not keep. */
-export type ImportWarningCode =
+type ImportWarningCode =
   /** Fountain sections and Final Draft beats. */
   | 'outline'
   /** Fountain text that is commented out. */

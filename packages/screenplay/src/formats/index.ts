@@ -1,5 +1,4 @@
-export { escapeMarkup } from './escapeMarkup';
-export type { ExportLoss, ExportLossCode, ExportResult } from './exportResult';
+export type { ExportLoss, ExportResult } from './exportResult';
 export { exportFdx } from './fdx/exportFdx';
 export { parseFdx } from './fdx/parseFdx';
 export { getExportFileName } from './fileNames';
@@ -7,6 +6,6 @@ export { exportFountain } from './fountain/exportFountain';
 export { parseFountain } from './fountain/parseFountain';
 export { ImportError, type ImportErrorCode, type ImportErrorParameters } from './importError';
 export { assertImportSize } from './importLimits';
-export type { ImportOptions, ImportResult, ImportWarning, ImportWarningCode } from './importResult';
+export type { ImportOptions, ImportResult, ImportWarning } from './importResult';
 export { importScriptFile, SCRIPT_FILE_EXTENSIONS, type ImportedFile } from './importScriptFile';
 export { parseLantern, serializeLantern, type ScriptBundle, type LanternOptions } from './lantern';

@@ -31,7 +31,7 @@ export interface Block {
   cue: Fragment | null;
 }
 
-export function getFragmentHeight({ wrapped, lineEnds }: Fragment): number {
+function getFragmentHeight({ wrapped, lineEnds }: Fragment): number {
   return lineEnds.length * wrapped.lineHeight;
 }
 

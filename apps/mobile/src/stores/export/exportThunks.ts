@@ -17,7 +17,7 @@ import { getScriptSnapshot } from '../openScript/openScriptSelectors';
 import { selectIsPro } from '../pro/proSlice';
 import type { AppThunk } from '../store';
 
-export interface PreparedExport {
+interface PreparedExport {
   file: OutgoingFile;
   losses: ExportLoss[];
 }

@@ -1,7 +1,7 @@
 /** A line of two spaces is blank but does not end its block. */
 export const CONNECTOR_LINE = '  ';
 
-export interface SourceNote {
+interface SourceNote {
   lineIndex: number;
   text: string;
 }
