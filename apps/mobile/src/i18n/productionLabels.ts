@@ -4,8 +4,10 @@ import { formatDate, parseIsoDate } from './dates';
 import { i18n } from './i18n';
 
 export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
-  // Without the right-to-left mark, neighbouring Latin details merge into one left-to-right run.
-  return details.filter(Boolean).join(i18n.dir() === 'rtl' ? '\u200F · ' : ' · ');
+  const shownDetails = details.filter(Boolean);
+  if (i18n.dir() === 'ltr') return shownDetails.join(' · ');
+  // The mark keeps the details in right-to-left order, and the isolate keeps "50 mm" in its own.
+  return shownDetails.map(detail => `\u200F\u2068${detail}\u2069`).join(' · ');
 }
 
 export function describeCamera({ camera }: Shot): string {

@@ -106,15 +106,13 @@ export function findBreakdownHighlights(
   const highlights: BreakdownHighlight[] = [];
   for (const { elementId, category, label } of items) {
     if (elementId !== element.id) continue;
+    const wholeWords = findMatches([element], label, { matchesWholeWord: true });
     // An Arabic label can sit behind an attached prefix, where it is not a whole word.
-    const matches = [
-      ...findMatches([element], label, { matchesWholeWord: true }),
-      ...findMatches([element], label),
-    ];
-    const match = matches.find(({ start, end }) =>
-      highlights.every(other => end <= other.start || start >= other.end),
-    );
-    if (match) highlights.push({ category, start: match.start, end: match.end });
+    const matches = wholeWords.length > 0 ? wholeWords : findMatches([element], label);
+    for (const { start, end } of matches) {
+      const overlaps = highlights.some(other => start < other.end && other.start < end);
+      if (!overlaps) highlights.push({ category, start, end });
+    }
   }
   return highlights.sort((first, second) => first.start - second.start);
 }

@@ -48,3 +48,14 @@ it('highlights the whole word that a tag names', () => {
     { category: 'prop', start: 17, end: 20 },
   ]);
 });
+
+it('highlights each mention in the tagged element', () => {
+  const action = buildAction({ text: 'A key. The key.' });
+
+  const highlights = findBreakdownHighlights(
+    [buildBreakdownItem({ elementId: action.id })],
+    action,
+  );
+
+  expect(highlights.map(highlight => highlight.start)).toEqual([2, 11]);
+});
