@@ -1,6 +1,5 @@
-import type { Language } from '@fanoos/screenplay';
+import { matchLanguage, type Language } from '@fanoos/screenplay';
 
-import { matchLanguage } from '../i18n/matchLanguage';
 import { useAppSelector } from './useAppStore';
 import { useObservable } from './useObservable';
 import { useServices } from './useServices';

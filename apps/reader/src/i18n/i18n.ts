@@ -1,4 +1,4 @@
-import { getDirection, LANGUAGES, type Language } from '@fanoos/screenplay';
+import { getDirection, matchLanguage, type Language } from '@fanoos/screenplay';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -27,15 +27,6 @@ export const RESOURCES: Record<Language, { translation: typeof en }> = {
   hi: { translation: hi },
   'pt-BR': { translation: ptBR },
 };
-
-/** Returns the language of the first tag in `languageTags` that is supported in any region. */
-export function matchLanguage(languageTags: readonly string[]): Language {
-  for (const tag of languageTags) {
-    const language = LANGUAGES.find(code => code.split('-')[0] === tag.split('-')[0]);
-    if (language) return language;
-  }
-  return 'en';
-}
 
 function setDocumentLanguage(language: Language): void {
   document.documentElement.lang = language;

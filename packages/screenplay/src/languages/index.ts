@@ -4,5 +4,6 @@ export * from './defaultLanguage';
 export * from './heading';
 export * from './inference';
 export * from './language';
+export * from './matchLanguage';
 export * from './termRecognition';
 export * from './terms';

@@ -1,10 +1,10 @@
+import { matchLanguage } from '@fanoos/screenplay';
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 
-import { matchLanguage } from '../../i18n/matchLanguage';
 import { deviceLocale } from '../locale';
 import { deviceStorage } from '../storage/keyValueStorage';
 import { parseJson } from '../storage/parseJson';

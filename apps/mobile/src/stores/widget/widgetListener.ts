@@ -1,7 +1,7 @@
+import { matchLanguage } from '@fanoos/screenplay';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { matchLanguage } from '../../i18n/matchLanguage';
 import type { WidgetContent } from '../../services/widget/widget';
 import { buildWidgetContent } from '../../services/widget/widgetContent';
 import { selectScriptSummaries } from '../library/librarySelectors';

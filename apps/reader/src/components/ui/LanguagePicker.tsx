@@ -1,9 +1,9 @@
-import { LANGUAGE_ENDONYMS, LANGUAGES } from '@fanoos/screenplay';
+import { LANGUAGE_ENDONYMS, LANGUAGES, matchLanguage } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoLanguageOutline } from 'react-icons/io5';
 
-import { changeLanguage, matchLanguage } from '../../i18n/i18n';
+import { changeLanguage } from '../../i18n/i18n';
 import './Button.css';
 import './LanguagePicker.css';
 

@@ -1,8 +1,8 @@
-import { LANGUAGES, type Language } from '@fanoos/screenplay';
+import { LANGUAGES, type Language, matchLanguage } from '@fanoos/screenplay';
 import { expect, it } from 'vitest';
 
 import { formatRelativeTime } from '../dates';
-import { matchLanguage, RESOURCES } from '../i18n';
+import { RESOURCES } from '../i18n';
 
 function listPlaceholders(language: Language) {
   return Object.entries(RESOURCES[language].translation).flatMap(([group, strings]) =>

@@ -1,3 +1,5 @@
+import { expect, it } from 'vitest';
+
 import { matchLanguage } from '../matchLanguage';
 
 it.each([
