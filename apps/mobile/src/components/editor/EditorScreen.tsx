@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { RootStackParamList } from '../../core/routes';
 import { BookScenePane } from '../foldable/BookScenePane';
 import { BookSplit } from '../foldable/BookSplit';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Skeleton } from '../ui/Skeleton';
+import { StorageFailureState } from '../ui/StorageFailureState';
 import { EditorPane } from './EditorPane';
 import { useEditorSession } from './useEditorSession';
 
@@ -19,7 +18,7 @@ const SKELETON_HEIGHTS = [20, 60, 40, 60, 40];
 export function EditorScreen({
   route,
 }: NativeStackScreenProps<RootStackParamList, 'Editor'>): ReactElement {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   const { scriptId, startsWriting = false } = route.params;
   const { isOpen, failure, loadScript } = useEditorSession(scriptId, startsWriting);
 
@@ -39,14 +38,7 @@ export function EditorScreen({
   }
   return (
     <Screen layout="fixed" header={<ScreenHeader />}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
-        title={t('openFailed')}
-        message={t(`common:storage.${failure}`)}
-      >
-        {failure !== 'missing' && <Button label={t('common:actions.retry')} onPress={loadScript} />}
-      </EmptyState>
+      <StorageFailureState title={t('openFailed')} failure={failure} onRetry={loadScript} />
     </Screen>
   );
 }

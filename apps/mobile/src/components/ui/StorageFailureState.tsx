@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StorageFailure } from '../../services/storage/storageErrors';
+import type { OpenFailure } from '../../stores/openScript/openScriptThunks';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface StorageFailureStateProps {
   title: string;
-  failure: StorageFailure;
+  failure: OpenFailure;
   onRetry: () => void;
 }
 
@@ -25,7 +25,7 @@ export function StorageFailureState({
       title={title}
       message={t(`storage.${failure}`)}
     >
-      <Button label={t('actions.retry')} onPress={onRetry} />
+      {failure !== 'missing' && <Button label={t('actions.retry')} onPress={onRetry} />}
     </EmptyState>
   );
 }
