@@ -14,3 +14,7 @@ export function exceedsLength(text: string, maxLength: number): boolean {
   // A string has no more code points than UTF-16 units, so short text needs no count.
   return text.length > maxLength && countCodePoints(text) > maxLength;
 }
+
+export function truncateToLength(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}

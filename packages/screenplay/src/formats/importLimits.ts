@@ -4,6 +4,7 @@ import {
   MAX_ELEMENT_LENGTH,
   MAX_IMPORT_BYTES,
   MAX_TITLE_LENGTH,
+  truncateToLength,
 } from '../document/limits';
 import { ImportError } from './importError';
 
@@ -40,5 +41,5 @@ export function assertElementLimits(elements: readonly { text: string }[]): void
 }
 
 export function truncateTitle(title: string): string {
-  return Array.from(title).slice(0, MAX_TITLE_LENGTH).join('');
+  return truncateToLength(title, MAX_TITLE_LENGTH);
 }

@@ -1,10 +1,13 @@
 import {
+  exceedsLength,
   findSceneAtIndex,
+  getCurrentRevision,
   getDisplayText,
   languageSchema,
   listScenes,
   revisionSchema,
   scriptSchema,
+  truncateToLength,
   type ScriptDocument,
   type ScriptElement,
 } from '@fanoos/screenplay';
@@ -31,9 +34,9 @@ export const scriptSummarySchema = scriptSchema
 export type ScriptSummary = z.infer<typeof scriptSummarySchema>;
 
 function createExcerpt(element: ScriptElement): Excerpt {
-  const characters = Array.from(getDisplayText(element));
-  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return { text: characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis, lang: element.lang };
+  const text = getDisplayText(element);
+  const ellipsis = exceedsLength(text, MAX_EXCERPT_LENGTH) ? '…' : '';
+  return { text: truncateToLength(text, MAX_EXCERPT_LENGTH) + ellipsis, lang: element.lang };
 }
 
 function hasText(element: ScriptElement): boolean {
@@ -57,7 +60,7 @@ export function summarizeScript(document: ScriptDocument, pageCount: number): Sc
     language: script.language,
     bilingual: script.bilingual,
     updatedAt: script.updatedAt,
-    revision: script.revisions.find(({ id }) => id === script.currentRevision) ?? null,
+    revision: getCurrentRevision(script) ?? null,
     pageCount,
     sceneCount: scenes.filter(({ heading }) => !heading.isOmitted).length,
     scene: scene ? { ...createExcerpt(scene.heading), number: scene.number } : null,

@@ -1,4 +1,9 @@
-import { countCodePoints, exceedsLength, MAX_TITLE_LENGTH } from '@fanoos/screenplay';
+import {
+  countCodePoints,
+  exceedsLength,
+  MAX_TITLE_LENGTH,
+  truncateToLength,
+} from '@fanoos/screenplay';
 
 import { i18n } from '../../i18n/i18n';
 
@@ -11,8 +16,6 @@ export function validateTitle(title: string): string | null {
 
 export function getCopyTitle(title: string): string {
   const suffixLength = countCodePoints(i18n.t('library:copyTitle', { title: '' }));
-  const shortenedTitle = Array.from(title)
-    .slice(0, MAX_TITLE_LENGTH - suffixLength)
-    .join('');
+  const shortenedTitle = truncateToLength(title, MAX_TITLE_LENGTH - suffixLength);
   return i18n.t('library:copyTitle', { title: shortenedTitle });
 }

@@ -22,7 +22,7 @@ export interface ScriptAnalysis {
 /** Paginates each document once, whether the editor, a save or a screen asks first. */
 export const getPagination = lruMemoize(paginateScript);
 
-export function groupPageBreaks(pageBreaks: PageBreak[]): Map<string, PageBreak[]> {
+function groupPageBreaks(pageBreaks: PageBreak[]): Map<string, PageBreak[]> {
   const breaksByElementId = new Map<string, PageBreak[]>();
   for (const pageBreak of pageBreaks) {
     const earlierBreaks = breaksByElementId.get(pageBreak.elementId) ?? [];
