@@ -1,17 +1,17 @@
 import os
 from datetime import UTC, datetime, timedelta
 
+import psycopg
 import pytest
 from flask_migrate import upgrade
 from limits.storage import MemoryStorage
-from sqlalchemy import delete
 
 from dev.databases import create_database, drop_database
 from dev.mail import InlineMailQueue, InMemoryMailbox
 from dev.rewriter import FakeRewriter
-from fanoos.app import create_app
+from fanoos.app import configure_database, create_api, create_app
 from fanoos.context import Services
-from fanoos.models import VerificationCode, Writer, db
+from fanoos.models import db
 from fanoos.settings import Settings
 from tests.support.api import send_review, sign_in_reader, sign_in_writer
 from tests.support.builders import WRITER_EMAIL
@@ -31,8 +31,20 @@ class FakeClock:
 @pytest.fixture(scope="session")
 def database_url():
     name = f"fanoos_test_{os.getpid()}"
-    yield create_database(name)
+    url = create_database(name)
+    app = create_api()
+    configure_database(app, url)
+    with app.app_context():
+        upgrade()
+        db.engine.dispose()
+    yield url
     drop_database(name)
+
+
+@pytest.fixture(scope="session")
+def database_connection(database_url):
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        yield connection
 
 
 @pytest.fixture
@@ -46,7 +58,7 @@ def mailbox():
 
 
 @pytest.fixture
-def build_app(database_url, clock, mailbox, tmp_path):
+def build_app(database_url, database_connection, clock, mailbox, tmp_path):
     """Return a factory of apps that share one migrated, initially empty database."""
     (tmp_path / "index.html").write_text("<title>Reader</title>")
     apps = []
@@ -68,8 +80,6 @@ def build_app(database_url, clock, mailbox, tmp_path):
         app = create_app(
             Settings(**default_settings | (settings or {})), Services(**default_services | services)
         )
-        with app.app_context():
-            upgrade()
         apps.append(app)
         return app
 
@@ -77,11 +87,7 @@ def build_app(database_url, clock, mailbox, tmp_path):
     for app in apps:
         with app.app_context():
             db.engine.dispose()
-    with build().app_context():
-        db.session.execute(delete(Writer))
-        db.session.execute(delete(VerificationCode))
-        db.session.commit()
-        db.engine.dispose()
+    database_connection.execute("DELETE FROM writers; DELETE FROM verification_codes")
 
 
 @pytest.fixture
