@@ -2,6 +2,7 @@
 
 import re
 import signal
+import socket
 import subprocess
 import sys
 from concurrent.futures import ThreadPoolExecutor
@@ -14,7 +15,7 @@ from redis import Redis
 from tests.support.api import extract_code
 from tests.support.builders import build_note_request, build_review_request
 from tests.support.deployment import build_headers, run_deployment, stop_process
-from tests.support.network import wait_until
+from tests.support.network import HOST, wait_until
 from tests.support.smtp_sink import DISCONNECT
 
 pytestmark = pytest.mark.production
@@ -73,6 +74,16 @@ def test_worker_tells_the_writer_of_a_refused_invitation(deployment, review):
         deployment.send_review(review.writer_token, build_review_request(email=create_email()))
 
         assert {events.get(timeout=10)["mailStatus"] for _ in range(2)} == {"queued", "failed"}
+
+
+def test_malformed_chunk_returns_400(deployment):
+    with socket.create_connection((HOST, deployment.port), timeout=10) as connection:
+        connection.sendall(
+            b"POST /auth/code HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\n"
+            b"Transfer-Encoding: chunked\r\n\r\nnot a size\r\n"
+        )
+
+        assert connection.recv(1024).startswith(b"HTTP/1.1 400")
 
 
 def test_logs_hold_no_code_token_or_text(deployment, review):

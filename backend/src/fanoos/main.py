@@ -2,10 +2,12 @@
 
 import logging
 
+from gunicorn.http.errors import ParseException
 from limits.storage import RedisStorage
 
 from fanoos.app import create_app
 from fanoos.context import Services
+from fanoos.routes.error_handlers import handle_unreadable_body
 from fanoos.services.model_rewriter import create_model_rewriter
 from fanoos.services.smtp_mailer import SmtpMailer
 from fanoos.settings import PolishSettings, RedisSettings, Settings, SmtpSettings
@@ -28,4 +30,6 @@ services = Services(
     event_queue_url=redis_url,
 )
 app = create_app(Settings(), services)
+# gunicorn raises this from inside a route that reads a body with malformed chunks.
+app.register_error_handler(ParseException, handle_unreadable_body)
 celery_app = create_celery_app(app, redis_url)

@@ -64,8 +64,14 @@ def handle_http_exception(exception: HTTPException) -> Response:
             message = f"request body exceeds {request.max_content_length} bytes"
             error = ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
         case _:
-            error = ApiError(ErrorCode.INVALID_REQUEST, "request body is incomplete or not JSON")
+            return handle_unreadable_body(exception)
     return build_error_response(error)
+
+
+def handle_unreadable_body(_error: Exception) -> Response:
+    return build_error_response(
+        ApiError(ErrorCode.INVALID_REQUEST, "request body is incomplete or not JSON")
+    )
 
 
 def handle_outage(error: Exception) -> Response:
