@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api import get_error, list_invites, list_note_bodies, post_note
-from tests.support.builders import build_review_request
+from tests.support.builders import WRITER_EMAIL, build_review_request
 from tests.support.database_proxy import DatabaseProxy
 
 # PostgreSQL's CommandComplete message for a COMMIT.
@@ -86,6 +86,15 @@ def test_outage_does_not_sign_the_writer_out(proxy, writer_client):
     proxy.is_down = True
 
     assert get_error(writer_client.get("/reviews")) == (503, "service_unavailable")
+
+
+def test_retries_during_an_outage_do_not_use_up_the_code_limit(proxy, client):
+    proxy.is_down = True
+    for _ in range(5):
+        client.post("/auth/code", json={"email": WRITER_EMAIL})
+    proxy.restore_service()
+
+    assert client.post("/auth/code", json={"email": WRITER_EMAIL}).status_code == 204
 
 
 def test_reader_page_is_served_during_an_outage(proxy, client, invite):

@@ -18,6 +18,8 @@ MAX_ATTEMPT_COUNT = 5
 
 
 def enforce_resend_limit(email: str, scope: str) -> None:
+    # Connecting first keeps retries during a PostgreSQL outage from using up the limit.
+    db.session.connection()
     enforce_rate_limit(get_settings().code_limit_per_address, f"code:{scope}:{email}")
 
 
