@@ -107,3 +107,21 @@ def test_only_a_5xx_reply_is_permanent(send_message, sink, reply, is_permanent):
         send_message(sink.port)
 
     assert error.value.is_permanent is is_permanent
+
+
+def test_accepted_message_counts_as_sent_when_quit_fails(send_message, sink):
+    sink.answers_quit = False
+
+    send_message(sink.port)
+
+    assert len(sink.messages) == 1
+
+
+def test_refusal_stays_permanent_when_quit_fails(send_message, sink):
+    sink.failures = ["550 No"]
+    sink.answers_quit = False
+
+    with pytest.raises(MailError) as error:
+        send_message(sink.port)
+
+    assert error.value.is_permanent

@@ -14,6 +14,7 @@ class SmtpSink:
         self.port = find_free_port()
         self.messages = []
         self.failures = []
+        self.answers_quit = True
         self.controller = Controller(self, hostname=HOST, port=self.port, **controller_options)
 
     def __enter__(self):
@@ -30,6 +31,11 @@ class SmtpSink:
         if reply is None:
             self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return reply or "250 OK"
+
+    async def handle_QUIT(self, server, _session, _envelope):  # noqa: N802
+        if not self.answers_quit:
+            server.transport.abort()
+        return "221 Bye"
 
     def pop_text(self, recipient):
         """Wait for a message to `recipient`, remove it and return its text part."""

@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from contextlib import suppress
 
 from flask_mail import Connection, Mail, Message
 
@@ -30,6 +31,12 @@ class VerifiedConnection(Connection):
         if settings.username:
             host.login(settings.username, settings.password.get_secret_value())
         return host
+
+    def __exit__(self, *_exception: object) -> None:
+        """A failed QUIT must neither repeat an accepted message nor hide a refusal."""
+        if self.host is not None:
+            with suppress(OSError):
+                self.host.quit()
 
 
 class SmtpMailer:
