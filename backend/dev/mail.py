@@ -4,9 +4,9 @@ from ipaddress import ip_address
 
 from flask import Blueprint, Response, abort, jsonify, render_template, request
 
-from fanoos.context import MailError
-from fanoos.schemas.mail import MailMessage
-from fanoos.services.mail_delivery import deliver_message, record_mail_failure
+from fanoos.context import MailError, get_services
+from fanoos.schemas.mail import MailMessage, MailStatus
+from fanoos.services.mail_delivery import log_mail_failure, record_mail_status
 
 LOOPBACK_HOST_NAMES = ("localhost", "127.0.0.1")
 # Mail to this domain fails, which shows the app's "Email not delivered" state.
@@ -26,10 +26,14 @@ class InMemoryMailbox:
 
 class InlineMailQueue:
     def enqueue_message(self, message: MailMessage) -> None:
+        mail_status: MailStatus = "sent"
         try:
-            deliver_message(message)
+            get_services().mailer.send_message(message)
         except MailError as error:
-            record_mail_failure(message, error)
+            log_mail_failure(message, error)
+            mail_status = "failed"
+        if message.invite_id is not None:
+            record_mail_status(message.invite_id, mail_status)
 
 
 def create_mailbox_blueprint(mailbox: InMemoryMailbox) -> Blueprint:

@@ -1,10 +1,18 @@
-from unittest.mock import Mock
+from unittest.mock import DEFAULT, Mock
 
+import celery
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from fanoos.context import MailError
+from fanoos.services.invites import find_invite
 from fanoos.workers.tasks import run_cleanup, send_mail
 from tests.support.api import create_client, get_token, list_invites, send_review
+
+
+@pytest.fixture(autouse=True)
+def run_tasks_inline(monkeypatch):
+    monkeypatch.setitem(celery.current_app.conf, "task_always_eager", True)
 
 
 @pytest.fixture
@@ -32,6 +40,20 @@ def test_send_mail_retries_temporary_failures(
 
     assert mailer.send_message.call_count == expected_attempt_count
     assert list_invites(writer_client)[0]["mailStatus"] == expected_status
+
+
+def test_message_sent_during_a_database_outage_is_sent_once_and_recorded(
+    app, mailbox, writer_client, queued_message, monkeypatch
+):
+    outcomes = [OperationalError(None, None, ConnectionError()), DEFAULT]
+    failing_lookup = Mock(wraps=find_invite, side_effect=outcomes)
+    monkeypatch.setattr("fanoos.services.mail_delivery.find_invite", failing_lookup)
+
+    with app.app_context():
+        send_mail.apply((queued_message.model_dump_json(),))
+
+    assert mailbox.messages.count(queued_message) == 1
+    assert list_invites(writer_client)[0]["mailStatus"] == "sent"
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(29, "queued"), (30, "failed")])

@@ -38,7 +38,7 @@ def send_review(writer_id: UUID, client_key: str, request: ReviewRequest) -> Rev
 
     if needs_invitation:
         title = request.snapshot.script.title
-        enqueue_invitation(build_invitation_message(invite, writer.email, title))
+        enqueue_invitation(invite.id, build_invitation_message(invite, writer.email, title))
     return ReviewResult(
         remote_draft_id=invite.draft_id,
         invite=describe_invite(invite),
