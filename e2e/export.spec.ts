@@ -3,20 +3,18 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import { test } from './support/app';
-import { readPrintedPages } from './support/printView';
+import { listWatermarks, printExport } from './support/printView';
 
 test('a PDF loses its watermark once Pro is bought', async ({ app, page }) => {
   await app.openSample('bilingual');
   await app.openTool('export:title');
 
-  const freePages = await readPrintedPages(page, () => app.press('export:pdf.title'));
+  const freePdf = await printExport(page, () => app.press('export:pdf.title'));
   await app.press('export:pdf.cleanTitle');
-  const proPages = await readPrintedPages(page, () =>
-    app.press('pro:buy', 'button', { price: '$29.99' }),
-  );
+  const proPdf = await printExport(page, () => app.press('pro:buy', 'button', { price: '$29.99' }));
 
-  expect(freePages.map(text => text.includes('Fanoos'))).toEqual([true, true]);
-  expect(proPages.map(text => text.includes('Fanoos'))).toEqual([false, false]);
+  expect(listWatermarks(freePdf)).toEqual([true, true]);
+  expect(listWatermarks(proPdf)).toEqual([false, false]);
 });
 
 test('a saved .lantern file opens as a second script', async ({ app, page }) => {

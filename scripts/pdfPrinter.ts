@@ -1,37 +1,51 @@
 import { renderPrintHtml, type PrintDocument, type PrintFontName } from '@fanoos/screenplay';
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 import { findChromium } from './findChromium';
 import { readFontFile } from './fontFiles';
 
+interface PdfOptions {
+  hasWatermark?: boolean;
+}
+
 export interface PdfPrinter {
-  printPdf: (document: PrintDocument, options: { hasWatermark: boolean }) => Promise<Uint8Array>;
+  /** Resolves to the browser page, which shows `document` until the next call. */
+  loadDocument: (document: PrintDocument, options?: PdfOptions) => Promise<Page>;
+  printPdf: (document: PrintDocument, options?: PdfOptions) => Promise<Uint8Array>;
   close: () => Promise<void>;
 }
 
-export async function loadFont(fontName: PrintFontName): Promise<string> {
+async function loadFont(fontName: PrintFontName): Promise<string> {
   return (await readFontFile(fontName)).toString('base64');
 }
 
-export async function launchChromium(): Promise<Browser> {
+async function launchChromium(): Promise<Browser> {
   // Playwright is slow to load, and only PDF output needs it.
   const { chromium } = await import('@playwright/test');
   return chromium.launch({ executablePath: findChromium() });
 }
 
-/** Returns a printer that starts Chromium on first use and keeps it until `close`. */
+/** Returns a printer for one document at a time. Chromium runs from first use until `close`. */
 export function createPdfPrinter(): PdfPrinter {
   let browser: Browser | undefined;
+  let page: Page | undefined;
+
+  async function loadDocument(
+    document: PrintDocument,
+    { hasWatermark = false }: PdfOptions = {},
+  ): Promise<Page> {
+    browser ??= await launchChromium();
+    // A crashed page is replaced, so that one oversized document does not fail the next.
+    page ??= (await browser.newPage({ offline: true })).on('crash', () => (page = undefined));
+    await page.setContent(await renderPrintHtml(document, { hasWatermark, loadFont }));
+    return page;
+  }
+
   return {
-    async printPdf(document, { hasWatermark }) {
-      browser ??= await launchChromium();
-      const page = await browser.newPage({ offline: true });
-      try {
-        await page.setContent(await renderPrintHtml(document, { hasWatermark, loadFont }));
-        return new Uint8Array(await page.pdf({ preferCSSPageSize: true }));
-      } finally {
-        await page.close();
-      }
+    loadDocument,
+    async printPdf(document, options) {
+      const loadedPage = await loadDocument(document, options);
+      return new Uint8Array(await loadedPage.pdf({ preferCSSPageSize: true }));
     },
     async close() {
       await browser?.close();

@@ -3,8 +3,6 @@ import {
   LANGUAGES,
   paginateScript,
   parseFountain,
-  renderPrintHtml,
-  WATERMARK,
   type ScriptDocument,
 } from '@fanoos/screenplay';
 import {
@@ -20,7 +18,8 @@ import { getDocumentProxy } from 'unpdf';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { SAMPLE_SCRIPTS } from '../../apps/mobile/dev/samples';
-import { createPdfPrinter, launchChromium, loadFont } from '../pdfPrinter';
+import { listWatermarks } from '../../e2e/support/printView';
+import { createPdfPrinter } from '../pdfPrinter';
 
 vi.setConfig({ testTimeout: 120_000 });
 
@@ -53,11 +52,15 @@ describe('a PDF printed by Chromium', () => {
   it.each([true, false])('has the watermark on every page or on none (%s)', async hasWatermark => {
     const { document } = parseFountain(SAMPLE_SCRIPTS.en, buildImportOptions('sample'));
 
-    const { pageTexts } = await printScript(document, hasWatermark);
+    const bytes = await printer.printPdf(buildScriptPrintDocument(document), { hasWatermark });
 
-    expect(pageTexts.map(text => text.includes(WATERMARK.text))).toEqual(
-      Array(5).fill(hasWatermark),
-    );
+    expect(listWatermarks(bytes)).toEqual(Array(5).fill(hasWatermark));
+  });
+
+  it('keeps the watermark out of its extracted text', async () => {
+    const { pageTexts } = await printScript(buildDocument([buildAction()]), true);
+
+    expect(pageTexts).toEqual(['He runs.']);
   });
 
   it.each(Object.entries(SAMPLE_SCRIPTS))(
@@ -133,11 +136,7 @@ describe('lines laid out by Chromium', () => {
     'stay inside their columns and line heights in %s',
     async language => {
       const printDocument = buildScriptPrintDocument(generateScript({ pageCount: 20, language }));
-      const browser = await launchChromium();
-      const page = await browser.newPage();
-      await page.setContent(
-        await renderPrintHtml(printDocument, { hasWatermark: false, loadFont }),
-      );
+      const page = await printer.loadDocument(printDocument);
 
       const overflowingLines = await page.evaluate(async () => {
         await document.fonts.ready;
@@ -147,7 +146,6 @@ describe('lines laid out by Chromium', () => {
           )
           .map(text => text.textContent);
       });
-      await browser.close();
 
       expect(overflowingLines).toEqual([]);
     },

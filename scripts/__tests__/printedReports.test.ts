@@ -6,11 +6,10 @@ import {
   LANGUAGES,
   paginateScript,
   parseFountain,
-  renderPrintHtml,
 } from '@fanoos/screenplay';
 import { buildImportOptions, createIdSequence } from '@fanoos/screenplay/test-utils';
 import { extractText, getDocumentProxy } from 'unpdf';
-import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { SAMPLE_SCRIPTS } from '../../apps/mobile/dev/samples';
 import { buildSampleShootDay } from '../../apps/mobile/dev/samples/shootDay';
@@ -20,7 +19,7 @@ import {
   getDailyLogLabels,
   getLinedScriptLabels,
 } from '../../apps/mobile/src/i18n/reportLabels';
-import { createPdfPrinter, launchChromium, loadFont } from '../pdfPrinter';
+import { createPdfPrinter } from '../pdfPrinter';
 
 vi.setConfig({ testTimeout: 120_000 });
 
@@ -44,12 +43,8 @@ async function buildReports({ document, productionData } = buildBundle()) {
   };
 }
 
-function printReport(report) {
-  return printer.printPdf(report, { hasWatermark: false });
-}
-
 async function printPageTexts(report) {
-  return (await extractText(await printReport(report))).text;
+  return (await extractText(await printer.printPdf(report))).text;
 }
 
 describe('a report printed by Chromium', () => {
@@ -103,7 +98,7 @@ describe('a report printed by Chromium', () => {
   });
 
   it('prints the lined script’s 12 pt text at 80 percent', async () => {
-    const pdf = await getDocumentProxy(await printReport((await buildReports()).linedScript));
+    const pdf = await getDocumentProxy(await printer.printPdf((await buildReports()).linedScript));
 
     const { items } = await (await pdf.getPage(1)).getTextContent();
 
@@ -112,7 +107,7 @@ describe('a report printed by Chromium', () => {
 
   it.each(['en', 'ar', 'ru', 'hi'])('uses only the shipped fonts in %s', async language => {
     for (const report of Object.values(await buildReports(buildBundle(language)))) {
-      const pdfText = Buffer.from(await printReport(report)).toString('latin1');
+      const pdfText = Buffer.from(await printer.printPdf(report)).toString('latin1');
 
       expect(
         pdfText.match(/\/FontName \/\w+\+(?!CourierPrime|Cousine|NotoNaskh|NotoSansDev)\S+/g),
@@ -122,17 +117,13 @@ describe('a report printed by Chromium', () => {
 });
 
 it('keeps the log’s text inside its cells in every language', async () => {
-  const browser = await launchChromium();
-  onTestFinished(() => browser.close());
-  const page = await browser.newPage();
-
   for (const language of LANGUAGES) {
     const bundle = buildBundle(language);
     bundle.productionData.takes[1].comment = bundle.document.elements
       .map(({ text }) => text)
       .join(' ');
     const { dailyLog } = await buildReports(bundle);
-    await page.setContent(await renderPrintHtml(dailyLog, { hasWatermark: false, loadFont }));
+    const page = await printer.loadDocument(dailyLog);
 
     const overflowingTexts = await page.evaluate(async () => {
       await document.fonts.ready;

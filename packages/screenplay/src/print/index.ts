@@ -1,5 +1,6 @@
 export { buildScriptPrintDocument, layoutPrintPages } from './buildScriptPrintDocument';
-export { isolateText } from './isolateText';
+export { isolateText, removeIsolates } from './isolateText';
 export type { LoadPrintFont, PrintFontName } from './printFonts';
 export type { PrintLine } from './printLine';
-export { renderPrintHtml, WATERMARK, type PrintDocument } from './renderPrintHtml';
+export { renderPrintHtml, type PrintDocument } from './renderPrintHtml';
+export { WATERMARK } from './watermark';

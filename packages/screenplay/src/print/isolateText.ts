@@ -9,6 +9,10 @@ export function isolateText(text: string, direction: Direction): string {
   return direction === 'rtl' ? text.replace(LEFT_TO_RIGHT_PATTERN, '\u2066$&\u2069') : text;
 }
 
+export function removeIsolates(text: string): string {
+  return text.replace(/[\u2066\u2069]/g, '');
+}
+
 /** Escapes `text` and isolates it with elements, which stay out of a PDF's extracted text. */
 export function renderTextHtml(text: string, direction: Direction): string {
   const html = escapeMarkup(text);

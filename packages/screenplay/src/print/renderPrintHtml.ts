@@ -1,6 +1,7 @@
 import { escapeMarkup } from '../formats/escapeMarkup';
 import { FONT_SIZES } from '../pagination/typefaces';
 import { buildFontCss, type LoadPrintFont, type PrintFontName } from './printFonts';
+import { WATERMARK } from './watermark';
 
 /** Anything that prints as fixed pages: a script, a lined script or a report. */
 export interface PrintDocument {
@@ -19,14 +20,9 @@ export interface PrintOptions {
   loadFont: LoadPrintFont;
 }
 
-/** `fontSize` is in points and `rotation` in degrees. */
-export const WATERMARK = { text: 'Fanoos', fontSize: 132, rotation: -52, opacity: 0.1 } as const;
-
-const WATERMARK_FONT: PrintFontName = 'CourierPrime_700Bold';
-const WATERMARK_HTML = `<div class="watermark" lang="en"><b>${WATERMARK.text}</b></div>`;
+const WATERMARK_HTML = `<svg class="watermark" viewBox="${WATERMARK.viewBox}"><path d="${WATERMARK.path}" transform="${WATERMARK.transform}" fill-opacity="${WATERMARK.opacity}"/></svg>`;
 const WATERMARK_CSS = `
-.watermark{position:absolute;inset:0;display:flex;align-items:center;justify-content:center}
-.watermark b{font-size:${WATERMARK.fontSize}pt;color:rgba(0,0,0,${WATERMARK.opacity});transform:rotate(${WATERMARK.rotation}deg)}`;
+.watermark{position:absolute;inset:0;margin:auto;width:${WATERMARK.size}pt;height:${WATERMARK.size}pt}`;
 
 /** A block exactly as tall as the paper spills onto a blank page when a WebView rounds it up. */
 const PAGE_HEIGHT_ALLOWANCE = 2;
@@ -45,9 +41,8 @@ export async function renderPrintHtml(
   document: PrintDocument,
   { hasWatermark, loadFont }: PrintOptions,
 ): Promise<string> {
-  const fontNames = hasWatermark ? [...document.fontNames, WATERMARK_FONT] : document.fontNames;
   const styleSheets = [
-    await buildFontCss(fontNames, loadFont),
+    await buildFontCss(document.fontNames, loadFont),
     buildPageCss(document),
     hasWatermark ? WATERMARK_CSS : '',
     document.css,

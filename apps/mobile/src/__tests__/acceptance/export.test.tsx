@@ -1,11 +1,11 @@
-import { EMPTY_PRODUCTION_DATA, parseLantern } from '@fanoos/screenplay';
+import { EMPTY_PRODUCTION_DATA, parseLantern, WATERMARK } from '@fanoos/screenplay';
 import {
   buildAction,
   buildDocument,
   buildHeading,
   buildScene,
 } from '@fanoos/screenplay/test-utils';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { unavailableBilling } from '../../services/billing';
 import { selectScript } from '../../stores/openScript/openScriptSelectors';
@@ -110,7 +110,20 @@ describe('exporting for free', () => {
 
     await press('Preview all pages');
 
-    expect(screen.getByLabelText('Sheet 2 of 2')).toHaveTextContent('2.He runs.Fanoos');
+    const lastSheet = screen.getByLabelText('Sheet 2 of 2');
+    expect(lastSheet).toHaveTextContent('2.He runs.');
+    expect(lastSheet.findAllByProps({ d: WATERMARK.path })).not.toHaveLength(0);
+  });
+
+  it('fits a previewed page into one half of a foldable', async () => {
+    const services = createTestServices();
+    services.posture.setValue({ kind: 'book', hingeStart: 332, hingeEnd: 340 });
+    await renderEditor(TWO_PAGE_SCRIPT, { services, size: { width: 672, height: 840 } });
+
+    await openTool('Preview');
+
+    const [page] = screen.getByLabelText('Sheet 1 of 2').findAllByProps({ paper: 'letter' });
+    expect(page.props.width).toBe(300);
   });
 });
 
@@ -268,6 +281,32 @@ describe('title page and paper', () => {
     expect(services.printing.jobs).toEqual([
       { width: 595, height: 842, html: expect.stringContaining('Вера Соколова') },
     ]);
+  });
+
+  describe('a date in Arabic text', () => {
+    async function enterDraftDate(text) {
+      const { store } = await renderEditor(TWO_PAGE_SCRIPT);
+      await openTool('Title page and paper');
+      await fillField('Draft date', text);
+      return store;
+    }
+
+    it('reads left to right once the field loses the focus', async () => {
+      await enterDraftDate('مسودة 2027-01-08');
+      expect(screen.getByLabelText('Draft date')).toHaveDisplayValue('مسودة 2027-01-08');
+
+      fireEvent(screen.getByLabelText('Draft date'), 'blur');
+
+      expect(screen.getByLabelText('Draft date')).toHaveDisplayValue(
+        'مسودة \u20662027-01-08\u2069',
+      );
+    });
+
+    it('is stored without isolates', async () => {
+      const store = await enterDraftDate('مسودة \u20662027-01-09\u2069');
+
+      expect(selectScript(store.getState()).titlePage.draftDate).toBe('مسودة 2027-01-09');
+    });
   });
 
   it('changes the language and bilingual setting of the script', async () => {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { getRevisionName } from '../../i18n/revisionName';
 import { selectPrintPages } from '../../stores/export/exportSelectors';
 import { selectPagination, selectScript } from '../../stores/openScript/openScriptSelectors';
@@ -16,8 +16,8 @@ import { Touchable } from '../ui/Touchable';
 import { PrintedPage } from './PrintedPage';
 
 const THUMBNAIL_WIDTH = 140;
-const PHONE_THUMBNAIL_COUNT = 2;
-const TABLET_THUMBNAIL_COUNT = 3;
+const THUMBNAIL_GAP = SPACING.md;
+const MAX_THUMBNAIL_COUNT = 3;
 
 /** The first pages of the PDF and its size. Pressing them opens the full preview. */
 export function PageThumbnails(): ReactElement {
@@ -27,7 +27,8 @@ export function PageThumbnails(): ReactElement {
   const pages = useAppSelector(selectPrintPages);
   const pageCount = useAppSelector(state => selectPagination(state).pages.length);
   const isPro = useAppSelector(selectIsPro);
-  const thumbnailCount = useIsTablet() ? TABLET_THUMBNAIL_COUNT : PHONE_THUMBNAIL_COUNT;
+  const fittingCount = (useContentWidth() + THUMBNAIL_GAP) / (THUMBNAIL_WIDTH + THUMBNAIL_GAP);
+  const thumbnailCount = Math.min(Math.floor(fittingCount), MAX_THUMBNAIL_COUNT);
   const { paper } = script.pageLayout;
   const revision = getCurrentRevision(script);
   const facts = [t('common:pageCount', { count: pageCount }), t(`paper.${paper}`)];
@@ -59,5 +60,5 @@ export function PageThumbnails(): ReactElement {
 
 const styles = StyleSheet.create({
   root: { alignItems: 'center', gap: SPACING.md },
-  pages: { flexDirection: 'row', gap: SPACING.md },
+  pages: { flexDirection: 'row', gap: THUMBNAIL_GAP },
 });

@@ -1,9 +1,9 @@
 import { COLORS, PAPER_COLORS } from '@fanoos/design-tokens';
 import { PAPER_DIMENSIONS, WATERMARK, type PaperSize, type PrintLine } from '@fanoos/screenplay';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { getScriptFace } from '../../theme/scriptFonts';
 import { ThemeContext, UNMIRRORED, type Theme } from '../../theme/theme';
 import { PrintedLine } from './PrintedLine';
 
@@ -43,9 +43,14 @@ export const PrintedPage = memo(function PrintedPage({
             ))}
           </ThemeContext>
           {hasWatermark && (
-            <Text allowFontScaling={false} style={styles.watermark}>
-              {WATERMARK.text}
-            </Text>
+            <Svg width={WATERMARK.size} height={WATERMARK.size} viewBox={WATERMARK.viewBox}>
+              <Path
+                d={WATERMARK.path}
+                transform={WATERMARK.transform}
+                fill={PAPER_COLORS.ink}
+                fillOpacity={WATERMARK.opacity}
+              />
+            </Svg>
           )}
         </View>
       </View>
@@ -63,12 +68,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     transformOrigin: 'top left',
-  },
-  watermark: {
-    ...getScriptFace('latin', { isBold: true }),
-    fontSize: WATERMARK.fontSize,
-    color: PAPER_COLORS.ink,
-    opacity: WATERMARK.opacity,
-    transform: [{ rotate: `${WATERMARK.rotation}deg` }],
   },
 });
