@@ -48,7 +48,9 @@ async function pickDirectory(): Promise<Directory | null> {
 export const deviceSharing: SharingService = {
   shareFile: async file => {
     // The receiving app may read the file after the sheet closes, so the system clears it.
-    const target = new File(Paths.cache, 'exports', file.name);
+    const directoryUri = Paths.join(Paths.cache, 'exports');
+    // `Paths.join` leaves "[", "]" and "^" unescaped, and Android refuses a URI that holds them.
+    const target = new File(`${directoryUri}/${encodeURIComponent(file.name)}`);
     target.create({ intermediates: true, overwrite: true });
     await writeContent(target, file);
     await shareAsync(target.uri, { mimeType: file.mimeType, dialogTitle: file.name });

@@ -1,4 +1,21 @@
-import { getUnusedFileName } from '../sharing';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { deviceSharing, getUnusedFileName } from '../sharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+describe('shareFile', () => {
+  it('escapes the characters that Android refuses in a file URI', async () => {
+    const file = { name: 'Pilot [v2].fdx', mimeType: 'text/xml', content: { text: 'Rain.' } };
+
+    await deviceSharing.shareFile(file);
+
+    const [uri] = shareAsync.mock.lastCall;
+    expect(uri).toMatch(/\/exports\/Pilot%20%5Bv2%5D\.fdx$/);
+    expect(await new File(uri).text()).toBe('Rain.');
+  });
+});
 
 describe('getUnusedFileName', () => {
   it('keeps a name that is free', () => {
