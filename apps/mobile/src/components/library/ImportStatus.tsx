@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { importDismissed, type ImportReport } from '../../stores/library/importSlice';
 import { lockImportedSceneNumbers } from '../../stores/library/importThunks';
+import { showStorageError } from '../../stores/library/libraryThunks';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -24,8 +25,10 @@ function ImportReportSheet({ report }: { report: ImportReport }): ReactElement {
   );
 
   const closeReport = async (): Promise<void> => {
+    if (locksNumbers) {
+      await dispatch(lockImportedSceneNumbers(report.scriptId)).catch(showStorageError);
+    }
     dispatch(importDismissed());
-    if (locksNumbers) await dispatch(lockImportedSceneNumbers(report.scriptId));
   };
 
   const openImportedScript = async (): Promise<void> => {

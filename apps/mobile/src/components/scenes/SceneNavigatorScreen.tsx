@@ -37,7 +37,7 @@ export function SceneNavigatorScreen(): ReactElement {
     t('common:pageCount', { count: pageCount }),
     isLocked && t('lock.status'),
   ];
-  const lockButton = (
+  const lockButton = (isLocked || scenes.length > 0) && (
     <IconButton
       icon={isLocked ? 'lock-closed' : 'lock-open-outline'}
       color={isLocked ? 'accentText' : 'primaryText'}

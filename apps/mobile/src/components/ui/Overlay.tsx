@@ -20,6 +20,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { usePosture } from '../../hooks/usePosture';
+import { useRouteChange } from '../../hooks/useRouteChange';
 import type { Posture } from '../../services/posture/posture';
 import { useTheme } from '../../theme/theme';
 
@@ -49,7 +50,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 }
 
 interface OverlayProps {
-  /** Called for a tap on the backdrop and for Android's back button. Omit it to ignore both. */
+  /** Called for a tap on the backdrop, Android's back button and a change of screen. */
   onDismiss?: () => void;
   /** Leaves the screen behind readable. */
   isBackdropClear?: boolean;
@@ -72,6 +73,8 @@ export function Overlay({ onDismiss, isBackdropClear, children }: OverlayProps):
   const { t } = useTranslation();
   const posture = usePosture();
   useBackButton(onDismiss);
+  // A link or an opened file can replace the screen, and the script, that the overlay refers to.
+  useRouteChange(onDismiss);
 
   useEffect(() => {
     setIds(openIds => [...openIds, id]);

@@ -7,11 +7,13 @@ import {
 } from '@fanoos/screenplay';
 
 import type { ExternalFile } from '../../services/filePicker';
+import { readScript } from '../../services/scripts/readScript';
+import { writeRecoveryCopy } from '../../services/scripts/recoveryCopies';
+import { writeScript } from '../../services/scripts/writeScript';
 import { waitForPaint } from '../../services/waitForPaint';
-import { editDocument } from '../openScript/editThunks';
-import { openScript } from '../openScript/openScriptThunks';
 import type { AppThunk } from '../store';
 import { importProgressed, type ImportFailure } from './importSlice';
+import { summarySaved } from './librarySlice';
 import { addScript, showOpenFailure } from './libraryThunks';
 
 function reportReadFailure(error: unknown): AppThunk {
@@ -81,10 +83,14 @@ export function importFileAtUrl(url: string): AppThunk<Promise<void>> {
   };
 }
 
+/** Changes the stored script without opening it, because the editor may be showing another. */
 export function lockImportedSceneNumbers(scriptId: string): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const failure = await dispatch(openScript(scriptId));
-    if (failure) return showOpenFailure(failure);
-    dispatch(editDocument(lockSceneNumbers));
-  };
+  return (dispatch, _getState, context) =>
+    context.autosaver.runExclusively(async () => {
+      const record = await readScript(context, scriptId);
+      if (!record) return showOpenFailure('missing');
+      const bundle = { ...record.body, document: lockSceneNumbers(record.body.document) };
+      dispatch(summarySaved(await writeScript(context, bundle)));
+      await writeRecoveryCopy(context.files, bundle);
+    });
 }

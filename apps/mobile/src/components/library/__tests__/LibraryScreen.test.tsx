@@ -3,13 +3,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createTextFile } from '../../../../dev/services/FakeFilePicker';
+import { CAPTURE_LINK } from '../../../services/links';
 import { selectScript } from '../../../stores/openScript/openScriptSelectors';
 import { createTestServices } from '../../../test-utils/createTestServices';
 import {
   advanceTime,
   fillField,
+  openScriptRow,
+  openTool,
   press,
   renderApp,
+  renderEditor,
   restartApp,
 } from '../../../test-utils/renderApp';
 
@@ -35,6 +39,11 @@ async function importText(fileName, text) {
   app.services.filePicker.nextFile = createTextFile(fileName, text);
   await press('Import');
   return app;
+}
+
+async function openUrl(services, url) {
+  act(() => services.links.openUrl(url));
+  await advanceTime();
 }
 
 it('offers New script and Import when it is empty', async () => {
@@ -108,6 +117,15 @@ it('duplicates a script', async () => {
   expect(listRowTitles().sort()).toEqual(['The Last Ferry', 'The Last Ferry (copy)']);
 });
 
+it('closes a sheet when a link opens another screen', async () => {
+  const { services } = await renderApp({ scripts: [ferry] });
+  await press('Options for The Last Ferry');
+
+  await openUrl(services, CAPTURE_LINK);
+
+  expect(screen.getByLabelText('Your idea')).toBeOnTheScreen();
+});
+
 describe('swiping a row open', () => {
   beforeEach(async () => {
     await renderApp({ scripts: [ferry] });
@@ -153,5 +171,57 @@ describe('an import', () => {
     await press('Open script');
 
     expect(selectScript(store.getState()).sceneNumbersLocked).toBe(true);
+  });
+});
+
+describe('a file that another app opens', () => {
+  const file = createTextFile('Harbour.fountain', 'EXT. HARBOUR - DAY #1#\n\nINT. HALL - DAY #2#');
+
+  function openFile(services) {
+    services.filePicker.nextFile = file;
+    return openUrl(services, 'file:///Inbox/Harbour.fountain');
+  }
+
+  it('is imported when it starts the app', async () => {
+    const services = createTestServices();
+    services.links.initialUrl = 'content://mail/attachments/7';
+    services.filePicker.nextFile = file;
+
+    await renderApp({ services });
+
+    expect(screen.getByText('“Harbour” is in your Library.')).toBeOnTheScreen();
+  });
+
+  it('is imported and locked while another script stays open', async () => {
+    const { services, store } = await renderEditor(ferry);
+    await openFile(services);
+    expect(screen.getByText('“Harbour” is in your Library.')).toBeOnTheScreen();
+
+    await press('Lock scene numbers', 'switch');
+    await press('Dismiss');
+
+    expect(screen.getByLabelText('Action text')).toHaveDisplayValue('He runs.');
+    await press('Back');
+    await openScriptRow('Harbour');
+    expect(selectScript(store.getState()).sceneNumbersLocked).toBe(true);
+  });
+
+  it('cancels a confirmation that belongs to the script it replaces', async () => {
+    const { services } = await renderEditor(ferry);
+    await openTool('Revision');
+    await press('End revision');
+    await openFile(services);
+
+    await press('Open script');
+
+    expect(screen.queryByText('End this revision?')).toBeNull();
+  });
+
+  it('is reported when it cannot be opened', async () => {
+    const { services } = await renderApp();
+
+    await openUrl(services, 'content://mail/attachments/expired');
+
+    expect(screen.getByText(/Couldn.t read this file/)).toBeOnTheScreen();
   });
 });
