@@ -20,10 +20,10 @@ def model_server():
 
 @pytest.fixture
 def request_polish(build_app, model_server):
-    def request(*replies, **options):
+    def request(*replies, body=REQUEST, **options):
         model_server.replies = list(replies)
         rewriter = ModelRewriter(PolishSettings(base_url=model_server.base_url, **options))
-        return build_app(rewriter=rewriter).test_client().post("/polish", json=REQUEST)
+        return build_app(rewriter=rewriter).test_client().post("/polish", json=body)
 
     return request
 
@@ -52,6 +52,19 @@ def test_leading_think_block_is_removed(request_polish):
     reply = Reply(build_completion("<think>\nShorter.\n</think>\nOne way."))
 
     assert request_polish(reply).json == {"text": "One way."}
+
+
+def test_control_characters_are_removed(request_polish):
+    assert request_polish(Reply(build_completion("One\a way.\0"))).json == {"text": "One way."}
+
+
+@pytest.mark.parametrize(
+    ("passage", "expected_text"), [("Well, one way.", "One way."), ("Well,\none way.", "One\nway.")]
+)
+def test_line_breaks_stay_only_if_the_passage_has_one(request_polish, passage, expected_text):
+    reply = Reply(build_completion("One\r\nway."))
+
+    assert request_polish(reply, body=REQUEST | {"text": passage}).json == {"text": expected_text}
 
 
 @pytest.mark.parametrize(

@@ -27,6 +27,7 @@ INSTRUCTION_BY_MODE: dict[PolishMode, str] = {
 BUSY_STATUS_CODES = (429, 503)
 DEFAULT_RETRY_DELAY_SECONDS = 0.5
 THINK_BLOCK_PATTERN = re.compile(r"\A\s*<think>.*?(</think>|\Z)", re.DOTALL)
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f]")
 
 
 class CompletionMessage(BaseModel):
@@ -55,7 +56,7 @@ class ModelRewriter:
             if time.monotonic() + retry_delay < deadline:
                 time.sleep(retry_delay)
                 response = self.request_completion(request, deadline)
-        return parse_proposal(response)
+        return clean_proposal(parse_content(response), request.text)
 
     def request_completion(self, request: PolishRequest, deadline: float) -> httpx.Response:
         timeout = max(0, deadline - time.monotonic())
@@ -101,7 +102,7 @@ def get_retry_delay(response: httpx.Response) -> float:
     return float(retry_after) if retry_after.isdecimal() else DEFAULT_RETRY_DELAY_SECONDS
 
 
-def parse_proposal(response: httpx.Response) -> str:
+def parse_content(response: httpx.Response) -> str:
     if not response.is_success:
         raise RewriteError(f"status {response.status_code}")
     try:
@@ -110,7 +111,14 @@ def parse_proposal(response: httpx.Response) -> str:
         raise RewriteError("response is not a chat completion") from None
     if choice.finish_reason != "stop":
         raise RewriteError(f"finish_reason is {choice.finish_reason!r}")
-    proposal = THINK_BLOCK_PATTERN.sub("", choice.message.content or "").strip()
+    return choice.message.content or ""
+
+
+def clean_proposal(content: str, passage: str) -> str:
+    """Remove reasoning, control characters, and line breaks if `passage` has none."""
+    proposal = CONTROL_CHARACTER_PATTERN.sub("", THINK_BLOCK_PATTERN.sub("", content)).strip()
+    if "\n" not in passage:
+        proposal = " ".join(line.strip() for line in proposal.splitlines() if line.strip())
     if not proposal:
         raise RewriteError("content is empty")
     return proposal
