@@ -2,6 +2,7 @@ import {
   ApiError,
   createAuthorization,
   createHttpClient,
+  REQUEST_TIMEOUT_MS,
   type InviteList,
   type NoteList,
   type PolishResult,
@@ -16,6 +17,8 @@ import { openReviewSocket } from './reviewSocket';
 
 /** The server's limit for a snapshot and for a photo. */
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+/** About 400 kbit/s. A camera's photo is several megabytes, too much for REQUEST_TIMEOUT_MS. */
+const MIN_UPLOAD_BYTES_PER_MS = 50;
 
 /** An oversized upload would time out before the server's refusal arrived. */
 function assertUploadSize({ byteLength }: { byteLength: number }): void {
@@ -50,6 +53,7 @@ export function createHttpApi(baseUrl: string, readFile = readDeviceFile): ApiSe
       const content = await readFile(uri);
       assertUploadSize(content);
       await client.put(`/reviews/${inviteId}/photos/${photoId}`, content, {
+        timeout: REQUEST_TIMEOUT_MS + Math.ceil(content.byteLength / MIN_UPLOAD_BYTES_PER_MS),
         headers: {
           ...createAuthorization(token).headers,
           'Content-Type': 'application/octet-stream',
