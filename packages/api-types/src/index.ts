@@ -1,2 +1,3 @@
 export * from './httpClient';
+export * from './requestText';
 export type * from './schema';

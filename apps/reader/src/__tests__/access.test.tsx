@@ -5,12 +5,14 @@ import { expect, it, vi } from 'vitest';
 
 import { createFakeApi, renderApp, VALID_CODE } from '../test-utils/renderApp';
 
-async function submitEmail() {
-  await userEvent.type(await screen.findByLabelText('Your email'), 'reader@example.com{Enter}');
+async function submitEmail(email = 'reader@example.com') {
+  await screen.findByLabelText('Your email');
+  await userEvent.paste(email);
+  await userEvent.keyboard('{Enter}');
 }
 
 async function submitCode(code: string) {
-  await userEvent.type(await screen.findByLabelText('6-digit code'), `${code}{Enter}`);
+  await userEvent.type(await screen.findByLabelText('6-digit code'), code);
 }
 
 it.each([VALID_CODE, '123 456', '١٢٣٤٥٦'])(
@@ -32,6 +34,25 @@ it('explains a wrong code', async () => {
   await submitCode('000000');
 
   expect((await screen.findByRole('alert')).textContent).toBe('That code is wrong or has expired.');
+});
+
+it('checks the same code again after a failed connection', async () => {
+  renderApp().verifyCode.mockRejectedValueOnce(new ApiError('unreachable'));
+  await submitEmail();
+  await submitCode(VALID_CODE);
+  await screen.findByRole('alert');
+
+  await userEvent.keyboard('{Enter}');
+
+  expect(await screen.findByRole('heading', { name: 'The Last Ferry' })).toBeTruthy();
+});
+
+it('removes the direction marks of a pasted address', async () => {
+  const api = renderApp();
+
+  await submitEmail('\u202Areader@example.com\u202C');
+
+  expect(api.requestCode).toHaveBeenCalledWith({ email: 'reader@example.com' });
 });
 
 it('explains an invalid email', async () => {

@@ -36,6 +36,15 @@ it('sends a note with its line and quote', async () => {
   });
 });
 
+it('replaces a pasted character that the server refuses', async () => {
+  const api = await renderScriptPage();
+  await writeNote('De\0ne it.');
+
+  await userEvent.click(getSendButton());
+
+  expect(api.addNote.mock.lastCall?.[1].body).toBe('De\uFFFDne it.');
+});
+
 it('pins a sent note to its line', async () => {
   await renderScriptPage();
   await writeNote('Lovely.');

@@ -55,8 +55,9 @@ textarea {
   outline-offset: -1px;
 }
 
-[aria-invalid='true'] {
+:is(input, textarea)[aria-invalid='true'] {
   border-color: var(--errorText);
+  outline-color: var(--errorText);
 }
 
 svg {

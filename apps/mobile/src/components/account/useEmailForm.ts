@@ -1,8 +1,9 @@
+import { normalizeEmail } from '@fanoos/api-types';
 import { useState } from 'react';
 
 import { useServerAvailability } from '../../hooks/useServerAvailability';
 import { useServerTask } from '../../hooks/useServerTask';
-import { normalizeEmail, validateEmail } from '../../stores/account/emailAddress';
+import { validateEmail } from '../../stores/account/emailAddress';
 import type { TextFieldProps } from '../ui/TextField';
 
 interface EmailFormOptions {

@@ -1,13 +1,8 @@
 import hashString from '@emotion/hash';
-import type { Snapshot } from '@fanoos/api-types';
+import { replaceInvalidCharacters, type Snapshot } from '@fanoos/api-types';
 import { hasRevisionStar, listScenes, type ScriptDocument } from '@fanoos/screenplay';
 import { lruMemoize } from '@reduxjs/toolkit';
 import stringifyStably from 'fast-json-stable-stringify';
-
-/** The server refuses U+0000 and unpaired surrogates. One unit replaces one, so offsets hold. */
-function replaceInvalidCharacters(text: string): string {
-  return text.replace(/[\0\p{Surrogate}]/gu, '\uFFFD');
-}
 
 /**
  * Builds what a reader may see: no title page, working notes or production data, and only the

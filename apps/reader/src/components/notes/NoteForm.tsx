@@ -1,3 +1,4 @@
+import { replaceInvalidCharacters } from '@fanoos/api-types';
 import { countCodePoints, MAX_PASSAGE_LENGTH, type Language } from '@fanoos/screenplay';
 import {
   useEffect,
@@ -40,7 +41,8 @@ export function NoteForm({ elementId, lineText, language, onClose }: NoteFormPro
 
   function handleSubmit(event: SyntheticEvent): void {
     event.preventDefault();
-    if (note && canSend) submission.mutate(note, { onSuccess: onClose });
+    if (!note || !canSend) return;
+    submission.mutate({ ...note, body: replaceInvalidCharacters(body) }, { onSuccess: onClose });
   }
 
   function handleKeyDown(event: KeyboardEvent): void {

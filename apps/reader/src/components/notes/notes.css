@@ -50,6 +50,10 @@
   gap: var(--space-xs);
 }
 
+.note-form-buttons .button-primary {
+  padding-inline: var(--space-lg);
+}
+
 /* Containment keeps a keystroke from laying out the whole script again. */
 .note-form :is(textarea, bdi) {
   display: block;
@@ -57,7 +61,7 @@
 }
 
 .note-form bdi {
-  width: 13ch;
+  width: 12ch;
   height: 1lh;
   text-align: -webkit-match-parent;
   text-align: match-parent;

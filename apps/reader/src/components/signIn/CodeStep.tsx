@@ -22,15 +22,25 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const { setToken } = useToken();
   const [code, setCode] = useState('');
   const verification = useMutation({
-    mutationFn: () => api.verifyCode({ email, code }),
+    mutationFn: (enteredCode: string) => api.verifyCode({ email, code: enteredCode }),
     onSuccess: session => setToken(session.token),
   });
   const resend = useMutation({ mutationFn: () => api.requestCode({ email }) });
 
+  function verifyCode(enteredCode: string): void {
+    resend.reset();
+    verification.mutate(enteredCode);
+  }
+
+  function handleChange(text: string): void {
+    const newCode = toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+    setCode(newCode);
+    if (newCode !== code && newCode.length === CODE_LENGTH) verifyCode(newCode);
+  }
+
   function handleSubmit(event: SyntheticEvent): void {
     event.preventDefault();
-    resend.reset();
-    verification.mutate();
+    verifyCode(code);
   }
 
   function handleResend(): void {
@@ -52,9 +62,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
             autoFocus
             aria-invalid={verification.isError}
             value={code}
-            onChange={event =>
-              setCode(toAsciiDigits(event.target.value).replace(/\D/g, '').slice(0, CODE_LENGTH))
-            }
+            onChange={event => handleChange(event.target.value)}
           />
         </label>
         <ErrorMessage error={verification.error ?? resend.error} />

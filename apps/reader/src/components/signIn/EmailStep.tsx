@@ -1,3 +1,4 @@
+import { normalizeEmail } from '@fanoos/api-types';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ export function EmailStep({ email, onChange, onCodeRequested }: EmailStepProps):
   const { t } = useTranslation();
   const api = useApi();
   const request = useMutation({
-    mutationFn: () => api.requestCode({ email }),
+    mutationFn: () => api.requestCode({ email: normalizeEmail(email) }),
     onSuccess: onCodeRequested,
   });
 

@@ -1,3 +1,4 @@
+import { normalizeEmail } from '@fanoos/api-types';
 import { useState, type ReactElement } from 'react';
 
 import { CodeStep } from './CodeStep';
@@ -9,7 +10,9 @@ export function SignInPage(): ReactElement {
   const [isCodeRequested, setIsCodeRequested] = useState(false);
 
   if (isCodeRequested) {
-    return <CodeStep email={email} onChangeEmail={() => setIsCodeRequested(false)} />;
+    return (
+      <CodeStep email={normalizeEmail(email)} onChangeEmail={() => setIsCodeRequested(false)} />
+    );
   }
   return (
     <EmailStep email={email} onChange={setEmail} onCodeRequested={() => setIsCodeRequested(true)} />
