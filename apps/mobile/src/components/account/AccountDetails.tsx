@@ -7,6 +7,7 @@ import { useServerAvailability } from '../../hooks/useServerAvailability';
 import { useServerTask } from '../../hooks/useServerTask';
 import { showToast } from '../../services/toast';
 import { deleteAccount, signOut } from '../../stores/account/accountThunks';
+import { formatEmail } from '../../stores/account/emailAddress';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { AccountLayout } from './AccountLayout';
@@ -33,7 +34,7 @@ export function AccountDetails({ email }: { email: string }): ReactElement {
   };
 
   return (
-    <AccountLayout title={t('signedIn')} message={email}>
+    <AccountLayout title={t('signedIn')} message={formatEmail(email)}>
       <ListGroup>
         <ListRow
           icon="log-out-outline"

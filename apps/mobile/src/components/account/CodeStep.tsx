@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerAvailability } from '../../hooks/useServerAvailability';
 import { useServerTask } from '../../hooks/useServerTask';
 import { showToast } from '../../services/toast';
+import { formatEmail } from '../../stores/account/emailAddress';
 import { Button } from '../ui/Button';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { TextField } from '../ui/TextField';
@@ -59,7 +60,11 @@ export function CodeStep({
   );
 
   return (
-    <AccountLayout title={t('code.title')} message={t('code.message', { email })} footer={footer}>
+    <AccountLayout
+      title={t('code.title')}
+      message={t('code.message', { email: formatEmail(email) })}
+      footer={footer}
+    >
       <TextField
         label={t('code.label')}
         icon="key-outline"

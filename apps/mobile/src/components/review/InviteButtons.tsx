@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServerAvailability } from '../../hooks/useServerAvailability';
+import { formatEmail } from '../../stores/account/emailAddress';
 import { selectIsSuperseded } from '../../stores/review/inviteSelectors';
 import type { Invite } from '../../stores/review/reviewRecords';
 import { useTheme } from '../../theme/theme';
@@ -36,7 +37,7 @@ export function InviteButtons({
   if (isOpen && session && session.email !== invite.writerEmail) {
     return (
       <AppText variant="caption" color="secondaryText">
-        {t('invite.otherAccount', { email: invite.writerEmail })}
+        {t('invite.otherAccount', { email: formatEmail(invite.writerEmail) })}
       </AppText>
     );
   }

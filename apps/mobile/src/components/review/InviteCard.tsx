@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { formatEmail } from '../../stores/account/emailAddress';
 import { getInviteStatus, type Invite, type InviteStatus } from '../../stores/review/reviewRecords';
 import { getDraftFingerprint } from '../../stores/review/snapshot';
 import { AppText } from '../ui/AppText';
@@ -40,7 +41,7 @@ export function InviteCard({ invite, document }: InviteCardProps): ReactElement 
     <Card isRaised style={styles.card}>
       <View style={styles.header}>
         <AppText variant="bodyStrong" style={styles.email}>
-          {invite.email}
+          {formatEmail(invite.email)}
         </AppText>
         <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />
       </View>

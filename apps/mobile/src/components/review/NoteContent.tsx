@@ -1,9 +1,11 @@
 import { inferElementLanguage } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime } from '../../i18n/dates';
+import { formatEmail } from '../../stores/account/emailAddress';
 import { selectElement, selectScript } from '../../stores/openScript/openScriptSelectors';
 import { selectNoteReaderEmail } from '../../stores/review/noteSelectors';
 import type { Note } from '../../stores/review/reviewRecords';
@@ -13,8 +15,15 @@ import { AppText } from '../ui/AppText';
 
 const QUOTE_LINE_COUNT = 3;
 
+interface NoteContentProps {
+  note: Note;
+  /** Leaves out the quote of a line that is still in the script. */
+  isCompact?: boolean;
+}
+
 /** A note's quote, body and author. A detached note's quote is its only context, so it is whole. */
-export function NoteContent({ note }: { note: Note }): ReactElement {
+export function NoteContent({ note, isCompact }: NoteContentProps): ReactElement {
+  const { t } = useTranslation('review');
   const now = useNow();
   const readerEmail = useAppSelector(state => selectNoteReaderEmail(state, note));
   const elementLanguage = useAppSelector(state => selectElement(state, note.elementId)?.lang);
@@ -23,7 +32,7 @@ export function NoteContent({ note }: { note: Note }): ReactElement {
 
   return (
     <>
-      {note.quote !== '' && (
+      {note.quote !== '' && (isDetached || !isCompact) && (
         <ScriptQuote>
           <ScriptText
             text={note.quote}
@@ -38,7 +47,10 @@ export function NoteContent({ note }: { note: Note }): ReactElement {
         {note.body}
       </AppText>
       <AppText variant="caption" color="secondaryText">
-        {`${readerEmail} · ${formatRelativeTime(new Date(note.createdAt), now)}`}
+        {t('notes.byline', {
+          email: formatEmail(readerEmail),
+          time: formatRelativeTime(new Date(note.createdAt), now),
+        })}
       </AppText>
     </>
   );

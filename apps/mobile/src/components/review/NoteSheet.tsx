@@ -3,23 +3,27 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+// React Native's own ScrollView loses its drag to the sheet's gesture on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { openNote, reopenNote, resolveNote } from '../../stores/review/noteThunks';
 import type { Note } from '../../stores/review/reviewRecords';
-import { AppText } from '../ui/AppText';
+import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { NoteContent } from './NoteContent';
 import { useActiveNote } from './useActiveNote';
+import { useNoteSheetLayout } from './useNoteSheetLayout';
 
 export function NoteSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation('review');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { note, previousNote, nextNote, caption } = useActiveNote();
+  const { isCompact, maxHeight } = useNoteSheetLayout();
   if (!note) return null;
 
   const showNote = (otherNote: Note | undefined): void =>
@@ -35,11 +39,26 @@ export function NoteSheet({ onClose }: { onClose: () => void }): ReactElement | 
     showNote(nextNote ?? previousNote);
   };
 
+  const mainAction =
+    note.resolvedAt === null
+      ? ({ icon: 'checkmark', label: t('notes.resolve'), onPress: resolveAndContinue } as const)
+      : ({
+          icon: 'refresh',
+          label: t('notes.reopen'),
+          onPress: () => dispatch(reopenNote(note.id)),
+        } as const);
+
   return (
     <Sheet isBackdropClear onClose={onClose}>
-      <View style={styles.note}>
+      <View style={[styles.content, { maxHeight }]}>
         <View style={styles.header}>
-          <AppText role="heading" variant="metadata" color="accentText" style={styles.caption}>
+          <AppText
+            role="heading"
+            variant="metadata"
+            color="accentText"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.caption}
+          >
             {caption}
           </AppText>
           <IconButton
@@ -54,23 +73,34 @@ export function NoteSheet({ onClose }: { onClose: () => void }): ReactElement | 
             isDisabled={!nextNote}
             onPress={() => showNote(nextNote)}
           />
+          {isCompact && (
+            <>
+              <IconButton
+                icon="chatbubbles-outline"
+                label={t('notes.all')}
+                onPress={showAllNotes}
+              />
+              <IconButton {...mainAction} color="accentText" />
+            </>
+          )}
         </View>
-        <NoteContent note={note} />
-      </View>
-      <ButtonRow>
-        <Button variant="secondary" label={t('notes.all')} onPress={showAllNotes} />
-        {note.resolvedAt === null ? (
-          <Button icon="checkmark" label={t('notes.resolve')} onPress={resolveAndContinue} />
-        ) : (
-          <Button label={t('notes.reopen')} onPress={() => dispatch(reopenNote(note.id))} />
+        <ScrollView key={note.id} persistentScrollbar contentContainerStyle={styles.note}>
+          <NoteContent note={note} isCompact={isCompact} />
+        </ScrollView>
+        {!isCompact && (
+          <ButtonRow>
+            <Button variant="secondary" label={t('notes.all')} onPress={showAllNotes} />
+            <Button {...mainAction} />
+          </ButtonRow>
         )}
-      </ButtonRow>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { gap: SPACING.md },
+  content: { gap: SPACING.sm },
+  note: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   caption: { flex: 1 },
 });

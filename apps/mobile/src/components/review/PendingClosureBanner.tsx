@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { formatEmail } from '../../stores/account/emailAddress';
 import { selectOrphanedInvite } from '../../stores/review/inviteSelectors';
 import { SignInBanner, SyncFailureBanner } from './SyncBanner';
 
@@ -15,5 +16,5 @@ export function PendingClosureBanner(): ReactElement | null {
 
   if (writerEmail === undefined) return null;
   if (writerEmail === sessionEmail) return <SyncFailureBanner message={t('closure.retrying')} />;
-  return <SignInBanner message={t('closure.signedOut', { email: writerEmail })} />;
+  return <SignInBanner message={t('closure.signedOut', { email: formatEmail(writerEmail) })} />;
 }

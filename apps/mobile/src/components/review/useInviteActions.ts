@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useServerTask } from '../../hooks/useServerTask';
+import { formatEmail } from '../../stores/account/emailAddress';
 import { closeInvite } from '../../stores/review/inviteThunks';
 import type { Invite } from '../../stores/review/reviewRecords';
 import { sendReview } from '../../stores/review/sendReview';
@@ -32,7 +33,7 @@ export function useInviteActions(
     requestClose: async () => {
       const isConfirmed = await confirm({
         title: t('close.title'),
-        message: t('close.message', { email }),
+        message: t('close.message', { email: formatEmail(email) }),
         confirmLabel: t('close.confirm'),
         isDestructive: true,
       });

@@ -63,6 +63,6 @@ export function selectNoteSceneNumber(state: AppState, note: Note): string | und
   return index === undefined ? undefined : selectSceneNumber(state, sceneIds[index] ?? null);
 }
 
-export function selectNoteReaderEmail(state: AppState, note: Note): string | undefined {
-  return state.review.records.invites.find(invite => invite.id === note.inviteId)?.email;
+export function selectNoteReaderEmail(state: AppState, note: Note): string {
+  return state.review.records.invites.find(invite => invite.id === note.inviteId)?.email ?? '';
 }

@@ -6,6 +6,7 @@ import type { PhotoUpload } from '../../services/api/apiService';
 import type { PhotoFileService } from '../../services/photos/photoFiles';
 import { getPhotoUri } from '../../services/photos/scriptPhotos';
 import { showToast } from '../../services/toast';
+import { formatEmail } from '../account/emailAddress';
 import { callApiAsWriter } from '../account/sessionThunks';
 import type { AppThunk } from '../store';
 import { selectIsDeleted } from './inviteSelectors';
@@ -111,7 +112,10 @@ export function sendReview(
         message: i18n.t('review:send.photosMissing', { number: missingCount }),
       });
     } else {
-      showToast({ tone: 'success', message: i18n.t('review:send.done', { email }) });
+      showToast({
+        tone: 'success',
+        message: i18n.t('review:send.done', { email: formatEmail(email) }),
+      });
     }
     return true;
   };

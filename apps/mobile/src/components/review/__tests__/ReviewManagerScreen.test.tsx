@@ -98,6 +98,14 @@ it('offers to send an undelivered invitation again', async () => {
   expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();
 });
 
+it('lets a long address wrap between its parts', async () => {
+  await renderManager(renderSignedInEditor);
+
+  await submitInvite('executive.producer@example.com');
+
+  expect(screen.getByText('executive\u200B.producer\u200B@example.com')).toBeOnTheScreen();
+});
+
 it.each([
   ['Close review', 'closed'],
   ['Cancel', 'pending'],
