@@ -1,10 +1,7 @@
-import path from 'node:path';
-
 import { expect } from '@playwright/test';
 
 import { test as appTest } from './support/app';
-import { ROOT_DIRECTORY } from './support/previewServer';
-import { connectToServer, inviteThroughServer, ReaderDriver } from './support/review';
+import { connectToServer, inviteThroughServer, PHOTO_PATH, ReaderDriver } from './support/review';
 
 /** `openReview(email)` verifies a reader in a browser context of their own. */
 const test = appTest.extend<{ openReview: (email: string) => Promise<ReaderDriver> }>({
@@ -31,10 +28,8 @@ async function inviteReader(app) {
   return inviteThroughServer(app);
 }
 
-test.beforeEach(async ({ app }) => {
-  await connectToServer(app);
-  await app.openSample();
-});
+test.beforeEach(({ page }) => connectToServer(page));
+test.beforeEach(({ app }) => app.openSample());
 
 test('a signed-out writer signs in, and the invite is then pending', async ({ app, page }) => {
   const readerEmail = await inviteReader(app);
@@ -55,6 +50,21 @@ test("a reader's note appears live as a pin on its line", async ({ app, page, op
   expect(Math.abs(pinBox.y - lineBox.y)).toBeLessThan(pinBox.height / 2);
   await pin.click();
   await expect(page.getByRole('dialog')).toContainText('Is she short of the fare?');
+});
+
+test('a long note leaves its line in view in landscape', async ({ app, page, openReview }) => {
+  const reader = await openReview(await inviteReader(app));
+  await app.press('actions.back');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await reader.sendNote(2, 'Why at night? '.repeat(140));
+
+  await page.getByRole('button', { name: '1 note' }).click();
+  // A trial click waits until the sheet has stopped moving.
+  await app.getControl('review:notes.resolve').click({ trial: true });
+
+  const lineBox = await page.locator('textarea', { hasText: 'FERRY DOCK' }).boundingBox();
+  const sheetBox = await page.getByRole('dialog').boundingBox();
+  expect(lineBox.y + lineBox.height).toBeLessThan(sheetBox.y);
 });
 
 test('a closed review has ended when the reader reloads', async ({ app, page, openReview }) => {
@@ -107,7 +117,7 @@ test('the reader sees a reference photo that the writer includes', async ({
   await app.press('scenes:photos.add');
   const fileChooser = page.waitForEvent('filechooser');
   await app.press('scenes:photos.gallery');
-  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'apps/reader/public/mark.png'));
+  await (await fileChooser).setFiles(PHOTO_PATH);
   await app.getControl('scenes:photos.position', 'button', { number: 1, total: 1 }).waitFor();
   await app.press('actions.back');
   await app.openTool('review:tool');

@@ -88,7 +88,7 @@ test('review manager', async ({ app, page, captureScreen }) => {
   await app.press('actions.back');
   await app.getInputs('action').first().press('!');
   await app.openTool('review:tool');
-  await submitInvite(app, 'the.executive.producer@bounce.test');
+  await submitInvite(app, 'the.executive.producer.of.features@bounce.test');
   const failureToast = page.getByText(app.t('review:invite.mailFailed')).nth(1);
   await failureToast.waitFor();
   await failureToast.waitFor({ state: 'hidden' });
@@ -128,6 +128,25 @@ test('review notes', async ({ app, page, captureScreen }) => {
   await captureScreen('review-notes-list');
   await app.press('review:tabs.resolved.label', 'tab', { number: 0 });
   await captureScreen('review-notes-none-resolved');
+});
+
+test('a long note', async ({ app, page, captureScreen }) => {
+  await app.openSample();
+  await app.openTool('review:tool');
+  await inviteReader(app);
+  await app.press('actions.back');
+  await addNote(page, 'dialogue', `${SAMPLE_CONTENT[app.language].readerNotes[0]} `.repeat(20));
+  await app.getControl('review:noteCount', 'button', { count: 1 }).click();
+  await app.waitForToastToClose('review:send.done', { email: READER_EMAIL });
+  await captureScreen('review-notes-long');
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await captureScreen('review-notes-rotated');
+  await page.setViewportSize({ width, height });
+  await setApiFault(page, '410');
+  await app.press('review:notes.all');
+  await app.press('review:notes.resolve');
+  await captureScreen('review-notes-sync-failed');
 });
 
 test('deleted script whose review is still open', async ({ app, page, captureScreen }) => {

@@ -1,18 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
 import { API_PORT, readMailedCode, readMailedLink } from './apiServer';
 import type { AppDriver } from './app';
+import { ROOT_DIRECTORY } from './previewServer';
+
+export const PHOTO_PATH = path.join(ROOT_DIRECTORY, 'apps/reader/public/mark.png');
 
 /** The database outlives a run, so each test uses addresses of its own. */
 function createEmail(name: string) {
   return `${name}-${randomUUID().slice(0, 6)}@example.com`;
 }
 
-export async function connectToServer(app: AppDriver) {
-  await app.page.goto(`/?apiPort=${API_PORT}`);
-  await app.getControl('library:search.open').waitFor();
+/** Call it before the `app` fixture loads the page. */
+export async function connectToServer(page: Page) {
+  await page.addInitScript(port => {
+    if (location.pathname === '/') history.replaceState(null, '', `?apiPort=${port}`);
+  }, API_PORT);
 }
 
 export async function submitInvite(app: AppDriver, readerEmail: string) {
@@ -51,18 +57,18 @@ export class ReaderDriver {
   }
 
   async submitEmail() {
-    await this.submitField(this.email);
+    await this.page.getByRole('textbox').fill(this.email);
+    await this.page.keyboard.press('Enter');
     await this.page.locator('[autocomplete=one-time-code]').waitFor();
   }
 
   async submitMailedCode() {
-    await this.submitField(await readMailedCode(this.email));
+    await this.submitCode(await readMailedCode(this.email));
     await this.page.getByRole('article').waitFor();
   }
 
-  async submitField(text: string) {
-    await this.page.getByRole('textbox').fill(text);
-    await this.page.keyboard.press('Enter');
+  async submitCode(code: string) {
+    await this.page.getByRole('textbox').fill(code);
   }
 
   async writeNote(lineNumber: number, body: string) {
