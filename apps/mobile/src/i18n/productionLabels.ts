@@ -1,11 +1,17 @@
-import type { ShootDay, Shot, Take } from '@fanoos/screenplay';
+import {
+  getDirection,
+  languageSchema,
+  type ShootDay,
+  type Shot,
+  type Take,
+} from '@fanoos/screenplay';
 
 import { formatDate, parseIsoDate } from './dates';
 import { i18n } from './i18n';
 
 export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
   const shownDetails = details.filter(Boolean);
-  if (i18n.dir() === 'ltr') return shownDetails.join(' · ');
+  if (getDirection(languageSchema.parse(i18n.language)) === 'ltr') return shownDetails.join(' · ');
   // The mark keeps the details in right-to-left order, and the isolate keeps "50 mm" in its own.
   return shownDetails.map(detail => `\u200F\u2068${detail}\u2069`).join(' · ');
 }

@@ -47,7 +47,7 @@ export function deleteBreakdownItems(
 
 /** Groups the items of `scenes` by category and label, in script order, without empty groups. */
 export function groupBreakdown(
-  data: ProductionData,
+  data: Pick<ProductionData, 'breakdownItems'>,
   scenes: readonly SceneEntry[],
 ): BreakdownGroup[] {
   const scenesById = new Map(scenes.map(scene => [scene.id, scene]));
@@ -75,7 +75,7 @@ export function groupBreakdown(
 
 /** Offers the scene's speakers as cast and its heading's location, unless they are tagged. */
 export function suggestBreakdownItems(
-  data: ProductionData,
+  data: Pick<ProductionData, 'breakdownItems'>,
   sceneElements: readonly ScriptElement[],
 ): BreakdownSuggestion[] {
   const sceneItems = data.breakdownItems.filter(item => item.sceneId === sceneElements[0]?.id);

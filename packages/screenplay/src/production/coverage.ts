@@ -26,7 +26,7 @@ export function sliceElementIds(
 
 /** Returns the first colour of `palette` that the fewest lines of the scene have. */
 export function getNextCoverageColor(
-  data: ProductionData,
+  data: Pick<ProductionData, 'coverageLines'>,
   sceneId: string,
   palette: readonly [string, ...string[]],
 ): string {
@@ -87,7 +87,7 @@ export function toggleOffCamera(line: CoverageLine, toggledIds: readonly string[
  * runs from the first to the last of its elements that remain; with none it is left out.
  */
 export function listCoverageSpans(
-  data: ProductionData,
+  data: Pick<ProductionData, 'coverageLines' | 'shots'>,
   sceneElements: readonly ScriptElement[],
 ): CoverageSpan[] {
   const sceneId = sceneElements[0]?.id;

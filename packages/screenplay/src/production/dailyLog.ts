@@ -47,7 +47,7 @@ export interface DailyLog extends ShootDay {
 /** Gathers the shots dated `date` or with takes on it, grouped by scene in shooting order. */
 export function buildDailyLog(
   document: ScriptDocument,
-  data: ProductionData,
+  data: Pick<ProductionData, 'shootDays' | 'shots' | 'takes'>,
   date: string,
   sceneExtents: ReadonlyMap<string, SceneExtent>,
 ): DailyLog {
@@ -84,7 +84,11 @@ export function buildDailyLog(
 }
 
 /** Shots are ordered by their first take of the day; those without one come last. */
-function listDayShots(data: ProductionData, date: string, frameRate: FrameRate): DailyLogShot[] {
+function listDayShots(
+  data: Pick<ProductionData, 'shots' | 'takes'>,
+  date: string,
+  frameRate: FrameRate,
+): DailyLogShot[] {
   const shotsById = new Map(data.shots.map(shot => [shot.id, shot]));
   const dayTakes = data.takes
     .filter(take => take.shootDate === date)

@@ -3,7 +3,7 @@ import type { ProductionData, ShootDay } from './productionData';
 const MAX_IDLE_MS = 6 * 60 * 60 * 1000;
 
 /** Returns the stored day of `date`, or a new one numbered after the latest day before it. */
-export function getShootDay(data: ProductionData, date: string): ShootDay {
+export function getShootDay(data: Pick<ProductionData, 'shootDays'>, date: string): ShootDay {
   const storedDay = data.shootDays.find(day => day.date === date);
   if (storedDay) return storedDay;
   const earlierNumbers = data.shootDays.filter(day => day.date < date).map(day => day.dayNumber);
@@ -20,7 +20,8 @@ export function saveShootDay(data: ProductionData, shootDay: ShootDay): Producti
 /** Lists each date that has a shoot day, a shot or a take, earliest first. */
 export function listShootDates({ shootDays, shots, takes }: ProductionData): string[] {
   const dates = new Set(shootDays.map(day => day.date));
-  for (const { shootDate } of [...shots, ...takes]) dates.add(shootDate);
+  for (const shot of shots) dates.add(shot.shootDate);
+  for (const take of takes) dates.add(take.shootDate);
   return [...dates].sort();
 }
 

@@ -6,7 +6,7 @@ import { upsertRecord } from './records';
 /** Slates skip I and O, which read as 1 and 0. */
 const SLATE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-export function listSceneShots(data: ProductionData, sceneId: string): Shot[] {
+export function listSceneShots(data: Pick<ProductionData, 'shots'>, sceneId: string): Shot[] {
   return data.shots.filter(shot => shot.sceneId === sceneId);
 }
 

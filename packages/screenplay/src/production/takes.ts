@@ -2,7 +2,7 @@ import type { ProductionData, Take } from './productionData';
 import { upsertRecord } from './records';
 
 /** Lists a shot's takes by number. */
-export function listShotTakes(data: ProductionData, shotId: string): Take[] {
+export function listShotTakes(data: Pick<ProductionData, 'takes'>, shotId: string): Take[] {
   return data.takes
     .filter(take => take.shotId === shotId)
     .sort((first, second) => first.number - second.number);

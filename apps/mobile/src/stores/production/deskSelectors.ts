@@ -1,6 +1,8 @@
+import { COVERAGE_COLORS } from '@fanoos/design-tokens';
 import {
   buildDailyLog,
   findUncoveredCueIds,
+  getNextCoverageColor,
   getShootDay,
   groupBreakdown,
   listCoverageSpans,
@@ -8,9 +10,13 @@ import {
   listShootDates,
   listShotTakes,
   suggestBreakdownItems,
+  type BreakdownItem,
+  type CoverageLine,
   type CoverageSpan,
   type SceneEntry,
+  type ShootDay,
   type Shot,
+  type Take,
 } from '@fanoos/screenplay';
 import { createSelector } from '@reduxjs/toolkit';
 
@@ -22,6 +28,28 @@ import {
 } from '../openScript/openScriptSelectors';
 import type { AppState } from '../store';
 import type { DeskSession } from './deskSessionsSlice';
+
+// Each selector depends only on the collections that it reads, so a new take recomputes few of them.
+
+function selectShots(state: AppState): Shot[] {
+  return selectProductionData(state).shots;
+}
+
+function selectTakes(state: AppState): Take[] {
+  return selectProductionData(state).takes;
+}
+
+function selectCoverageLines(state: AppState): CoverageLine[] {
+  return selectProductionData(state).coverageLines;
+}
+
+export function selectBreakdownItems(state: AppState): BreakdownItem[] {
+  return selectProductionData(state).breakdownItems;
+}
+
+export function selectShootDays(state: AppState): ShootDay[] {
+  return selectProductionData(state).shootDays;
+}
 
 function findDeskSession(state: AppState): DeskSession | undefined {
   return state.deskSessions.find(session => session.scriptId === state.openScript?.id);
@@ -42,16 +70,19 @@ export function selectShootDate(state: AppState): string {
   return selectDeskSession(state).shootDate;
 }
 
-export const selectShootDay = createSelector([selectProductionData, selectShootDate], getShootDay);
+export const selectShootDay = createSelector(
+  [selectShootDays, selectShootDate],
+  (shootDays, date) => getShootDay({ shootDays }, date),
+);
 
 export const selectShootDates = createSelector([selectProductionData], listShootDates);
 
 /** Falls back to the first scene. Undefined in a script without headings. */
-export function selectDeskScene(state: AppState): SceneEntry | undefined {
-  const scenes = selectScenes(state);
-  const { sceneId } = selectDeskSession(state);
-  return scenes.find(scene => scene.id === sceneId) ?? scenes[0];
-}
+export const selectDeskScene = createSelector(
+  [selectScenes, (state: AppState) => selectDeskSession(state).sceneId],
+  (scenes, sceneId): SceneEntry | undefined =>
+    scenes.find(scene => scene.id === sceneId) ?? scenes[0],
+);
 
 export const selectSceneElements = createSelector(
   [
@@ -63,8 +94,8 @@ export const selectSceneElements = createSelector(
 );
 
 export const selectCoverageSpans = createSelector(
-  [selectProductionData, selectSceneElements],
-  listCoverageSpans,
+  [selectCoverageLines, selectShots, selectSceneElements],
+  (coverageLines, shots, elements) => listCoverageSpans({ coverageLines, shots }, elements),
 );
 
 export function selectSelectedSpan(state: AppState): CoverageSpan | undefined {
@@ -73,9 +104,9 @@ export function selectSelectedSpan(state: AppState): CoverageSpan | undefined {
 
 /** The scene's lines that have no element left in it. */
 export const selectUnattachedLines = createSelector(
-  [selectProductionData, selectDeskScene, selectCoverageSpans],
-  (data, scene, spans) =>
-    data.coverageLines.filter(
+  [selectCoverageLines, selectDeskScene, selectCoverageSpans],
+  (coverageLines, scene, spans) =>
+    coverageLines.filter(
       line => line.sceneId === scene?.id && !spans.some(span => span.line === line),
     ),
 );
@@ -85,9 +116,8 @@ export const selectUncoveredCueIds = createSelector(
   findUncoveredCueIds,
 );
 
-export const selectSceneShots = createSelector(
-  [selectProductionData, selectDeskScene],
-  (data, scene) => (scene ? listSceneShots(data, scene.id) : []),
+export const selectSceneShots = createSelector([selectShots, selectDeskScene], (shots, scene) =>
+  scene ? listSceneShots({ shots }, scene.id) : [],
 );
 
 export function selectOpenShot(state: AppState): Shot | undefined {
@@ -96,36 +126,56 @@ export function selectOpenShot(state: AppState): Shot | undefined {
 }
 
 /** Undefined for a shot without a coverage line. */
-export function selectShotColor(state: AppState, shotId: string | null): string | undefined {
-  return selectProductionData(state).coverageLines.find(line => line.shotId === shotId)?.color;
-}
+export const selectShotColor = createSelector(
+  [selectCoverageLines, (_state: AppState, shotId: string | null) => shotId],
+  (coverageLines, shotId) => coverageLines.find(line => line.shotId === shotId)?.color,
+);
+
+/** A further line of a shot keeps that shot's colour. */
+export const selectNextLineColor = createSelector(
+  [
+    selectCoverageLines,
+    selectDeskScene,
+    (state: AppState) => selectShotColor(state, state.deskView.linkedShotId),
+  ],
+  (coverageLines, scene, linkedShotColor) =>
+    linkedShotColor ?? getNextCoverageColor({ coverageLines }, scene?.id ?? '', COVERAGE_COLORS),
+);
 
 export const selectShotTakes = createSelector(
-  [selectProductionData, (_state: AppState, shotId: string) => shotId],
-  listShotTakes,
+  [selectTakes, (_state: AppState, shotId: string) => shotId],
+  (takes, shotId) => listShotTakes({ takes }, shotId),
 );
 
 export const selectSceneBreakdown = createSelector(
-  [selectProductionData, selectDeskScene],
-  (data, scene) => groupBreakdown(data, scene ? [scene] : []),
+  [selectBreakdownItems, selectDeskScene],
+  (breakdownItems, scene) => groupBreakdown({ breakdownItems }, scene ? [scene] : []),
 );
 
 export const selectScriptBreakdown = createSelector(
-  [selectProductionData, selectScenes],
-  groupBreakdown,
+  [selectBreakdownItems, selectScenes],
+  (breakdownItems, scenes) => groupBreakdown({ breakdownItems }, scenes),
 );
 
 export const selectBreakdownSuggestions = createSelector(
-  [selectProductionData, selectSceneElements],
-  suggestBreakdownItems,
+  [selectBreakdownItems, selectSceneElements],
+  (breakdownItems, elements) => suggestBreakdownItems({ breakdownItems }, elements),
 );
 
-export const selectDailyLog = createSelector(
+/** Leaves out the stored day, so that typing its notes does not rebuild the rows. */
+const selectLogWithoutDay = createSelector(
   [
     selectDocument,
-    selectProductionData,
+    selectShots,
+    selectTakes,
     (_state: AppState, date: string) => date,
     (state: AppState) => selectPagination(state).sceneExtents,
   ],
-  buildDailyLog,
+  (document, shots, takes, date, sceneExtents) =>
+    buildDailyLog(document, { shots, takes, shootDays: [] }, date, sceneExtents),
+);
+
+export const selectDailyLog = createSelector(
+  [selectLogWithoutDay, selectShootDays],
+  (log, shootDays) => ({ ...log, ...getShootDay({ shootDays }, log.date) }),
 );

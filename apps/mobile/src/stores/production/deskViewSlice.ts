@@ -51,16 +51,13 @@ export const deskViewSlice = createSlice({
   name: 'deskView',
   initialState,
   reducers: {
-    deskViewChanged: (state, action: PayloadAction<Partial<DeskView>>) => ({
-      ...state,
-      ...action.payload,
-    }),
+    deskViewChanged: (state, action: PayloadAction<Partial<DeskView>>) => {
+      Object.assign(state, action.payload);
+    },
     /** Clears the script selection before it applies the payload. */
-    scriptSelectionReplaced: (state, action: PayloadAction<Partial<DeskView>>) => ({
-      ...state,
-      ...NO_SCRIPT_SELECTION,
-      ...action.payload,
-    }),
+    scriptSelectionReplaced: (state, action: PayloadAction<Partial<DeskView>>) => {
+      Object.assign(state, NO_SCRIPT_SELECTION, action.payload);
+    },
   },
   extraReducers: builder => builder.addCase(scriptOpened, () => initialState),
 });

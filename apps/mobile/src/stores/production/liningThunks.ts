@@ -1,9 +1,7 @@
-import { COVERAGE_COLORS } from '@fanoos/design-tokens';
 import {
   createShot,
   deleteCoverageLine,
   deleteShot,
-  getNextCoverageColor,
   listShotTakes,
   resizeCoverageLine,
   restoreCoverageLine,
@@ -20,11 +18,11 @@ import { selectProductionData } from '../openScript/openScriptSelectors';
 import type { AppState, AppThunk } from '../store';
 import {
   selectDeskScene,
+  selectNextLineColor,
   selectSceneElements,
   selectSceneShots,
   selectSelectedSpan,
   selectShootDate,
-  selectShotColor,
   selectUnattachedLines,
 } from './deskSelectors';
 import { saveEntry, showDeskUndoToast } from './deskThunks';
@@ -35,15 +33,6 @@ export interface LiningStroke {
   tool: LiningTool;
   anchorIndex: number;
   focusIndex: number;
-}
-
-/** A further line of a shot keeps that shot's colour. */
-export function selectNextLineColor(state: AppState): string {
-  const sceneId = selectDeskScene(state)?.id ?? '';
-  return (
-    selectShotColor(state, state.deskView.linkedShotId) ??
-    getNextCoverageColor(selectProductionData(state), sceneId, COVERAGE_COLORS)
-  );
 }
 
 /** A stroke that moves one end of the selected line is anchored at its other end. */

@@ -8,6 +8,7 @@ import {
 } from '@fanoos/screenplay';
 
 import { i18n } from '../../i18n/i18n';
+import { editProductionData } from '../openScript/editThunks';
 import type { AppThunk } from '../store';
 import { selectDeskSession } from './deskSelectors';
 import { saveEntry, showDeskUndoToast, updateDeskSession } from './deskThunks';
@@ -52,8 +53,10 @@ export function submitTakeForm(shot: Shot): AppThunk {
     const take = { ...(editedTake ?? { id: createId(), shotId: shot.id, createdAt }), ...fields };
     dispatch(removeTakeDrafts([draftId]));
     // Storing the day with its first take fixes its number.
-    dispatch(
-      saveEntry(data => saveShootDay(saveTake(data, take), getShootDay(data, take.shootDate))),
+    void dispatch(
+      editProductionData(data =>
+        saveShootDay(saveTake(data, take), getShootDay(data, take.shootDate)),
+      ),
     );
   };
 }

@@ -44,7 +44,7 @@ function buildEntryRows(
 
 function buildSceneRows(
   scene: SceneEntry,
-  data: ProductionData,
+  data: Pick<ProductionData, 'breakdownItems'>,
   labels: BreakdownLabels,
 ): TableRow[] {
   const entryRows = buildEntryRows(groupBreakdown(data, [scene]), labels, { listsScenes: false });

@@ -3,15 +3,14 @@ import type { ProductionData } from '../productionData';
 
 interface ScenePart {
   scene: SceneEntry;
-  /** Holds the scene's shots, coverage lines and breakdown items, and no takes or shoot days. */
-  sceneData: ProductionData;
+  sceneData: Pick<ProductionData, 'shots' | 'coverageLines' | 'breakdownItems'>;
 }
 
 /** Lets a report visit every scene without searching all of `data` for each. */
 export function splitByScene(data: ProductionData, scenes: readonly SceneEntry[]): ScenePart[] {
   const parts = scenes.map((scene): ScenePart => ({
     scene,
-    sceneData: { shots: [], coverageLines: [], breakdownItems: [], takes: [], shootDays: [] },
+    sceneData: { shots: [], coverageLines: [], breakdownItems: [] },
   }));
   const dataBySceneId = new Map(parts.map(({ scene, sceneData }) => [scene.id, sceneData]));
   for (const shot of data.shots) dataBySceneId.get(shot.sceneId)?.shots.push(shot);

@@ -7,7 +7,7 @@ import {
 } from '@fanoos/screenplay';
 
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { selectProductionData } from '../../../stores/openScript/openScriptSelectors';
+import { selectBreakdownItems } from '../../../stores/production/deskSelectors';
 import { deskViewChanged } from '../../../stores/production/deskViewSlice';
 import { useTheme } from '../../../theme/theme';
 import type { TextHighlight } from '../../script/textRuns';
@@ -16,7 +16,7 @@ import type { TextHighlight } from '../../script/textRuns';
 export function useTagHighlights(element: ScriptElement): TextHighlight[] {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const items = useAppSelector(state => selectProductionData(state).breakdownItems);
+  const items = useAppSelector(selectBreakdownItems);
   const isTagging = useAppSelector(state => state.deskView.scriptMode === 'tag');
   const selection = useAppSelector(({ deskView: { wordSelection } }) =>
     wordSelection?.elementId === element.id ? wordSelection : null,

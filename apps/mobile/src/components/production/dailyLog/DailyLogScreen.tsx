@@ -1,4 +1,4 @@
-import { SPACING } from '@fanoos/design-tokens';
+import { SIZES, SPACING } from '@fanoos/design-tokens';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,14 +24,16 @@ export function DailyLogScreen(): ReactElement {
   const [tab, setTab] = useState<'takes' | 'summary'>('takes');
   const log = useAppSelector(state => selectDailyLog(state, date));
   const hasTwoColumns = usePaneWidth() >= MIN_TWO_COLUMN_WIDTH;
-  // The summary mounts one frame after the takes, so that the screen opens sooner.
-  const isSummaryMounted = useDeferredValue(true, false);
+  // The dates and the summary mount one frame after the takes, so that the screen opens sooner.
+  const isFullyMounted = useDeferredValue(true, false);
 
   return (
     <Screen isWide layout="fixed" header={<ScreenHeader title={t('log.title')} />}>
       <View style={styles.controls}>
         <SaveFailureBanner />
-        <LogDatePicker date={date} onChange={setDate} />
+        <View style={styles.dates}>
+          {isFullyMounted && <LogDatePicker date={date} onChange={setDate} />}
+        </View>
         {!hasTwoColumns && (
           <SegmentedControl
             role="tab"
@@ -52,7 +54,7 @@ export function DailyLogScreen(): ReactElement {
         )}
         {(hasTwoColumns || tab === 'summary') && (
           <View style={hasTwoColumns ? styles.sideColumn : styles.fill}>
-            {isSummaryMounted && <DaySummary log={log} />}
+            {isFullyMounted && <DaySummary log={log} />}
           </View>
         )}
       </View>
@@ -62,6 +64,7 @@ export function DailyLogScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  dates: { minHeight: SIZES.touchTarget },
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   sideColumn: { width: SUMMARY_WIDTH, marginStart: -SPACING.lg },

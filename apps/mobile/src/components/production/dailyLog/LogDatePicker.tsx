@@ -5,8 +5,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { describeShootDay, formatDayAndMonth } from '../../../i18n/productionLabels';
-import { selectProductionData } from '../../../stores/openScript/openScriptSelectors';
-import { selectShootDates, selectShootDay } from '../../../stores/production/deskSelectors';
+import {
+  selectShootDates,
+  selectShootDay,
+  selectShootDays,
+} from '../../../stores/production/deskSelectors';
 import { Chip } from '../../ui/Chip';
 import { Sheet } from '../../ui/Sheet';
 import { ShootCalendar, type ShootCalendarProps } from '../shootDay/ShootCalendar';
@@ -15,7 +18,7 @@ import { ShootCalendar, type ShootCalendarProps } from '../shootDay/ShootCalenda
 export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElement {
   const { t } = useTranslation('production');
   const shootDates = useAppSelector(selectShootDates);
-  const storedDays = useAppSelector(state => selectProductionData(state).shootDays);
+  const storedDays = useAppSelector(selectShootDays);
   const currentDay = useAppSelector(selectShootDay);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const listedDates = [...new Set([...shootDates, currentDay.date, date])].sort().reverse();

@@ -1,6 +1,6 @@
 import { SIZES, SPACING } from '@fanoos/design-tokens';
 import type { DailyLogScene, DailyLogShot, DailyLogTake } from '@fanoos/screenplay';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,11 @@ import { TakeSummary } from '../takes/TakeSummary';
 
 const STAR_SIZE = 22;
 
-export function LogSceneRow({ scene }: { scene: DailyLogScene }): ReactElement {
+export const LogSceneRow = memo(function LogSceneRow({
+  scene,
+}: {
+  scene: DailyLogScene;
+}): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('scenes');
   const heading = useAppSelector(state => selectElement(state, scene.id));
@@ -34,9 +38,9 @@ export function LogSceneRow({ scene }: { scene: DailyLogScene }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
-export function LogShotRow({ shot }: { shot: DailyLogShot }): ReactElement {
+export const LogShotRow = memo(function LogShotRow({ shot }: { shot: DailyLogShot }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
   return (
@@ -44,9 +48,9 @@ export function LogShotRow({ shot }: { shot: DailyLogShot }): ReactElement {
       <ShotSummary shot={shot} detail={shot.takes.length === 0 ? t('takes.none') : undefined} />
     </View>
   );
-}
+});
 
-export function LogTakeRow({ take }: { take: DailyLogTake }): ReactElement {
+export const LogTakeRow = memo(function LogTakeRow({ take }: { take: DailyLogTake }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
   const { duration, cameraRoll, soundRoll, clipName } = take;
@@ -68,7 +72,7 @@ export function LogTakeRow({ take }: { take: DailyLogTake }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: {

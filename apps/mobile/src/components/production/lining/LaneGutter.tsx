@@ -3,8 +3,11 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { selectCoverageSpans, selectSelectedSpan } from '../../../stores/production/deskSelectors';
-import { selectNextLineColor } from '../../../stores/production/liningThunks';
+import {
+  selectCoverageSpans,
+  selectNextLineColor,
+  selectSelectedSpan,
+} from '../../../stores/production/deskSelectors';
 import { CoverageLane } from './CoverageLane';
 import { CoverageStroke } from './CoverageStroke';
 import type { LaneLayout } from './laneLayout';

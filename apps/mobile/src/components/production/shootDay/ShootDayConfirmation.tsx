@@ -10,8 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useObservable } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
 import { describeShootDay } from '../../../i18n/productionLabels';
-import { selectProductionData } from '../../../stores/openScript/openScriptSelectors';
-import { selectDeskSession } from '../../../stores/production/deskSelectors';
+import { selectDeskSession, selectShootDays } from '../../../stores/production/deskSelectors';
 import { confirmShootDate } from '../../../stores/production/deskThunks';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -28,7 +27,7 @@ export function ShootDayConfirmation({
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const { shootDate, lastActivityAt } = useAppSelector(selectDeskSession);
-  const data = useAppSelector(selectProductionData);
+  const shootDays = useAppSelector(selectShootDays);
   // Timers stop in the background, so returning from it must also read the clock again.
   useObservable(useServices().lifecycle);
   const now = useNow();
@@ -44,13 +43,13 @@ export function ShootDayConfirmation({
       <View style={styles.choices}>
         {today !== shootDate && (
           <Button
-            label={t('day.start', { day: describeShootDay(getShootDay(data, today)) })}
+            label={t('day.start', { day: describeShootDay(getShootDay({ shootDays }, today)) })}
             onPress={() => dispatch(confirmShootDate(today))}
           />
         )}
         <Button
           variant={today === shootDate ? 'primary' : 'secondary'}
-          label={t('day.keep', { day: describeShootDay(getShootDay(data, shootDate)) })}
+          label={t('day.keep', { day: describeShootDay(getShootDay({ shootDays }, shootDate)) })}
           onPress={() => dispatch(confirmShootDate(shootDate))}
         />
         <TextLink label={t('day.chooseOther')} onPress={onChooseOtherDay} />
