@@ -85,7 +85,7 @@ export function showDeskUndoToast(message: string, undoChange: AppThunk): AppThu
 export function openDeskScene(sceneId: string): AppThunk {
   return dispatch => {
     dispatch(updateDeskSession({ sceneId, shotId: null }));
-    dispatch(scriptSelectionReplaced({}));
+    dispatch(scriptSelectionReplaced({ spreadLane: null }));
   };
 }
 

@@ -25,6 +25,8 @@ interface ScriptSelection {
 interface DeskView extends ScriptSelection {
   scriptMode: ScriptMode;
   isScriptExpanded: boolean;
+  /** The lane around which an overview of the lines was spread. Null shows the overview. */
+  spreadLane: number | null;
   tab: 'shots' | 'breakdown' | 'notes';
   isEditingShot: boolean;
   editedTakeId: string | null;
@@ -42,6 +44,7 @@ const initialState: DeskView = {
   ...NO_SCRIPT_SELECTION,
   scriptMode: 'read',
   isScriptExpanded: false,
+  spreadLane: null,
   tab: 'shots',
   isEditingShot: false,
   editedTakeId: null,

@@ -5,8 +5,24 @@ import { computeLaneLayout } from '../lining/laneLayout';
 import { listMonthWeeks } from '../shootDay/monthGrid';
 
 describe('computeLaneLayout', () => {
-  it('gives three lines a full touch target each in a landscape pane', () => {
-    expect(computeLaneLayout(660, 3).laneWidth).toBe(44);
+  it.each([3, 7])('gives %i lines a full touch target each in a landscape pane', lineCount => {
+    expect(computeLaneLayout(660, lineCount)).toMatchObject({
+      laneWidth: 44,
+      hasHiddenLines: false,
+    });
+  });
+
+  it('narrows lines that do not fit into an overview', () => {
+    expect(computeLaneLayout(660, 12)).toMatchObject({ laneWidth: 23, isOverview: true });
+  });
+
+  it('spreads an overview to full touch targets within the same gutter', () => {
+    const { gutterWidth } = computeLaneLayout(660, 12);
+
+    expect(computeLaneLayout(660, 12, { isSpread: true })).toMatchObject({
+      laneWidth: 44,
+      gutterWidth,
+    });
   });
 
   it.each([

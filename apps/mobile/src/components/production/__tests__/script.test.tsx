@@ -130,6 +130,28 @@ describe('lining', () => {
   });
 });
 
+describe('more lines than fit at the width of a finger', () => {
+  const shots = Array.from('ABCDEFGH', letter => buildShot({ id: letter, code: `1${letter}` }));
+  const coverageLines = shots.map(({ id }) => ({ ...LINE, id, shotId: id }));
+
+  it('become controls once they are spread', async () => {
+    await renderDesk({ shots, coverageLines });
+
+    await press('Spread the lines apart');
+
+    expect(screen.getByLabelText('Edit the line of shot 1H')).toBeOnTheScreen();
+  });
+
+  it('return to an overview without narrow controls', async () => {
+    await renderDesk({ shots, coverageLines });
+    await press('Spread the lines apart');
+
+    await press('Show all lines (8)');
+
+    expect(screen.queryByLabelText('Edit the line of shot 1H')).toBeNull();
+  });
+});
+
 describe('the breakdown', () => {
   it.each([
     ['brass', 'key', 'action'],

@@ -12,6 +12,7 @@ import { createStyleHook } from '../../../theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CoverageLabel } from './CoverageLabel';
 import { CoverageStroke } from './CoverageStroke';
+import type { LaneLayout } from './laneLayout';
 import type { LiningDrag } from './useLiningDrag';
 
 const KNOB_SIZE = 16;
@@ -22,15 +23,15 @@ interface CoverageLaneProps extends Pick<LiningDrag, 'createGesture'> {
   span: CoverageSpan;
   /** The extents of the elements that the line passes. */
   extents: readonly ElementExtent[];
-  laneWidth: number;
+  layout: LaneLayout;
   isSelected: boolean;
 }
 
-/** One line with its controls. While it is selected, its label and its knob drag its two ends. */
+/** One line, with controls outside an overview. A selected line's label and knob drag its ends. */
 export function CoverageLane({
   span: { line, shot },
   extents,
-  laneWidth,
+  layout: { laneWidth, isOverview },
   isSelected,
   createGesture,
 }: CoverageLaneProps): ReactElement | null {
@@ -43,6 +44,25 @@ export function CoverageLane({
 
   const labelTop = top + LABEL_OVERLAP - SIZES.touchTarget;
   const knobTop = bottom - KNOB_SIZE / 2;
+  const label = <CoverageLabel code={shot.code} color={line.color} laneWidth={laneWidth} />;
+  const bandStyle = [
+    styles.target,
+    { top, height: bottom - top },
+    isSelected && { backgroundColor: getTint(line.color) },
+  ];
+
+  if (isOverview) {
+    return (
+      <>
+        <View style={bandStyle} />
+        <CoverageStroke line={line} extents={extents} />
+        <View aria-hidden style={[styles.target, styles.label, { top: labelTop }]}>
+          {label}
+        </View>
+      </>
+    );
+  }
+
   return (
     <>
       <Touchable
@@ -50,11 +70,7 @@ export function CoverageLane({
         onPress={() =>
           dispatch(scriptSelectionReplaced({ scriptMode: 'line', selectedLineId: line.id }))
         }
-        style={[
-          styles.target,
-          { top, height: bottom - top },
-          isSelected && { backgroundColor: getTint(line.color) },
-        ]}
+        style={bandStyle}
       />
       <CoverageStroke line={line} extents={extents} />
       <GestureDetector gesture={createGesture('moveStart', labelTop).enabled(isSelected)}>
@@ -64,7 +80,7 @@ export function CoverageLane({
             onPress={() => dispatch(openShot(shot.id))}
             style={styles.label}
           >
-            <CoverageLabel code={shot.code} color={line.color} laneWidth={laneWidth} />
+            {label}
           </Touchable>
         </View>
       </GestureDetector>
@@ -83,10 +99,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   target: {
     position: 'absolute',
     width: '100%',
-    height: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
     borderRadius: RADII.input / 2,
   },
-  label: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  label: { height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'flex-end' },
   knob: {
     alignSelf: 'center',
     width: KNOB_SIZE,

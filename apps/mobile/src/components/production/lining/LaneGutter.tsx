@@ -1,13 +1,16 @@
 import type { CoverageSpan, Direction, ElementExtent } from '@fanoos/screenplay';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useAppSelector } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import {
   selectCoverageSpans,
   selectNextLineColor,
   selectSelectedSpan,
 } from '../../../stores/production/deskSelectors';
+import { deskViewChanged } from '../../../stores/production/deskViewSlice';
+import { Touchable } from '../../ui/Touchable';
 import { CoverageLane } from './CoverageLane';
 import { CoverageStroke } from './CoverageStroke';
 import type { LaneLayout } from './laneLayout';
@@ -21,17 +24,26 @@ interface LaneGutterProps {
   drag: LiningDrag;
 }
 
-/** The margin that holds one lane for each coverage line of the scene. */
+/** One lane for each coverage line of the scene. An overview is one button, which spreads them. */
 export function LaneGutter({ layout, direction, extents, drag }: LaneGutterProps): ReactElement {
-  const { laneCount, laneWidth, gutterWidth } = layout;
+  const { laneWidth, gutterWidth, isOverview } = layout;
   const { stroke } = drag;
+  const { t } = useTranslation('production');
+  const dispatch = useAppDispatch();
   const scrollRef = useRef<ScrollView>(null);
+  const touchedLane = useRef(0);
   const spans = useAppSelector(selectCoverageSpans);
   const selectedSpan = useAppSelector(selectSelectedSpan);
   const nextColor = useAppSelector(selectNextLineColor);
+  const spreadLane = useAppSelector(state => state.deskView.spreadLane);
+  const isDrawing = stroke?.tool === 'draw';
+  const contentWidth = Math.max(gutterWidth, (spans.length + (isDrawing ? 1 : 0)) * laneWidth);
 
   const getLaneLeft = (lane: number): number =>
-    (direction === 'ltr' ? lane : laneCount - 1 - lane) * laneWidth;
+    direction === 'ltr' ? lane * laneWidth : contentWidth - (lane + 1) * laneWidth;
+
+  const getLaneAt = (x: number): number =>
+    Math.floor((direction === 'ltr' ? x : contentWidth - x) / laneWidth);
 
   const sliceExtents = (anchorIndex: number, focusIndex: number): ElementExtent[] =>
     extents.slice(Math.min(anchorIndex, focusIndex), Math.max(anchorIndex, focusIndex) + 1);
@@ -41,8 +53,8 @@ export function LaneGutter({ layout, direction, extents, drag }: LaneGutterProps
       ? sliceExtents(stroke.anchorIndex, stroke.focusIndex)
       : sliceExtents(span.firstIndex, span.lastIndex);
 
-  const activeLane = stroke?.tool === 'draw' ? spans.length : (selectedSpan?.lane ?? 0);
-  const activeLaneOffset = Math.max(0, getLaneLeft(activeLane) + laneWidth - gutterWidth);
+  const activeLane = isDrawing ? spans.length : (selectedSpan?.lane ?? spreadLane ?? 0);
+  const activeLaneOffset = Math.max(0, getLaneLeft(activeLane) + (laneWidth - gutterWidth) / 2);
   const revealActiveLane = useCallback(() => {
     scrollRef.current?.scrollTo({ x: activeLaneOffset, animated: false });
   }, [activeLaneOffset]);
@@ -56,7 +68,7 @@ export function LaneGutter({ layout, direction, extents, drag }: LaneGutterProps
       onContentSizeChange={revealActiveLane}
       keyboardShouldPersistTaps="handled"
       alwaysBounceHorizontal={false}
-      contentContainerStyle={{ width: laneCount * laneWidth }}
+      contentContainerStyle={{ width: contentWidth }}
     >
       {spans.map(span => (
         <View
@@ -66,19 +78,27 @@ export function LaneGutter({ layout, direction, extents, drag }: LaneGutterProps
           <CoverageLane
             span={span}
             extents={getSpanExtents(span)}
-            laneWidth={laneWidth}
+            layout={layout}
             isSelected={span === selectedSpan}
             createGesture={drag.createGesture}
           />
         </View>
       ))}
-      {stroke?.tool === 'draw' && (
+      {isDrawing && (
         <View style={[styles.lane, { left: getLaneLeft(spans.length), width: laneWidth }]}>
           <CoverageStroke
             line={{ color: nextColor, offCameraElementIds: [] }}
             extents={sliceExtents(stroke.anchorIndex, stroke.focusIndex)}
           />
         </View>
+      )}
+      {isOverview && (
+        <Touchable
+          aria-label={t('script.spreadLines')}
+          onPressIn={event => (touchedLane.current = getLaneAt(event.nativeEvent.locationX))}
+          onPress={() => dispatch(deskViewChanged({ spreadLane: touchedLane.current }))}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </ScrollView>
   );

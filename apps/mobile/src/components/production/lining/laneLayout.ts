@@ -4,28 +4,47 @@ import { SIZES } from '@fanoos/design-tokens';
 const MIN_LANE_WIDTH = 20;
 const MIN_LANE_COUNT = 3;
 const MIN_TEXT_WIDTH = 220;
-/** Lanes narrow to stay within the first share of the pane. The gutter never passes the second. */
+/** Empty lanes stay within the first share of the pane. The gutter never passes the second. */
 const PREFERRED_GUTTER_SHARE = 0.28;
-const MAX_GUTTER_SHARE = 0.46;
+const MAX_GUTTER_SHARE = 0.47;
 
 export interface LaneLayout {
-  /** One for each line, and a spare one for the next. */
-  laneCount: number;
   laneWidth: number;
   gutterWidth: number;
+  /** True when the lanes are narrower than a touch target, and so cannot be controls. */
+  isOverview: boolean;
   /** True when the gutter must scroll sideways to show every line. */
   hasHiddenLines: boolean;
 }
 
-/** A lane is a full touch target wide for as long as there is room. */
-export function computeLaneLayout(paneWidth: number, lineCount: number): LaneLayout {
-  const laneCount = Math.max(MIN_LANE_COUNT, lineCount + 1);
-  const maxGutterWidth = Math.max(
-    SIZES.touchTarget,
-    Math.min(paneWidth * MAX_GUTTER_SHARE, paneWidth - MIN_TEXT_WIDTH),
+function computeGutterWidth(paneWidth: number, lineCount: number): number {
+  const maxWidth = Math.min(paneWidth * MAX_GUTTER_SHARE, paneWidth - MIN_TEXT_WIDTH);
+  const widthWithEmptyLanes = Math.min(
+    paneWidth * PREFERRED_GUTTER_SHARE,
+    Math.max(MIN_LANE_COUNT, lineCount + 1) * SIZES.touchTarget,
   );
-  const fittingWidth = Math.floor((paneWidth * PREFERRED_GUTTER_SHARE) / laneCount);
-  const laneWidth = Math.max(MIN_LANE_WIDTH, Math.min(SIZES.touchTarget, fittingWidth));
-  const gutterWidth = Math.min(maxGutterWidth, laneCount * laneWidth);
-  return { laneCount, laneWidth, gutterWidth, hasHiddenLines: lineCount * laneWidth > gutterWidth };
+  const width = Math.max(widthWithEmptyLanes, lineCount * SIZES.touchTarget);
+  return Math.max(SIZES.touchTarget, Math.min(maxWidth, width));
+}
+
+/**
+ * Lanes are a touch target wide when they all fit or `isSpread` is set, and narrow into an overview
+ * otherwise. `isSpread` does not change the gutter's width, so the text does not reflow.
+ */
+export function computeLaneLayout(
+  paneWidth: number,
+  lineCount: number,
+  { isSpread = false } = {},
+): LaneLayout {
+  const gutterWidth = computeGutterWidth(paneWidth, lineCount);
+  const isOverview = !isSpread && lineCount * SIZES.touchTarget > gutterWidth;
+  const laneWidth = isOverview
+    ? Math.max(MIN_LANE_WIDTH, Math.floor(gutterWidth / (lineCount + 1)))
+    : SIZES.touchTarget;
+  return {
+    laneWidth,
+    gutterWidth,
+    isOverview,
+    hasHiddenLines: lineCount * laneWidth > gutterWidth,
+  };
 }

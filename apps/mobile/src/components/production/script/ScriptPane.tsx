@@ -38,11 +38,17 @@ export function ScriptPane({ scene, isExpandable }: ScriptPaneProps): ReactEleme
   const mode = useAppSelector(state => state.deskView.scriptMode);
   const isExpanded = useAppSelector(state => state.deskView.isScriptExpanded);
   const lineCount = useAppSelector(state => selectCoverageSpans(state).length);
+  const isSpread = useAppSelector(state => state.deskView.spreadLane !== null);
   const [width, setWidth] = useState(ESTIMATED_WIDTH);
-  const laneLayout = computeLaneLayout(width, lineCount);
+  const laneLayout = computeLaneLayout(width, lineCount, { isSpread });
+  const canExpand = isExpandable && !isExpanded;
 
   const toggleExpansion = (): void =>
     void dispatch(deskViewChanged({ isScriptExpanded: !isExpanded }));
+  const showAllLines = (): void => {
+    dispatch(deskViewChanged({ spreadLane: null }));
+    if (canExpand && computeLaneLayout(width, lineCount).hasHiddenLines) toggleExpansion();
+  };
   const measureWidth = ({ nativeEvent }: LayoutChangeEvent): void => {
     // A covered screen can report no width.
     if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
@@ -70,11 +76,8 @@ export function ScriptPane({ scene, isExpandable }: ScriptPaneProps): ReactEleme
         )}
       </View>
       <SceneScript key={scene.id} scene={scene} width={width} laneLayout={laneLayout} />
-      {laneLayout.hasHiddenLines && isExpandable && !isExpanded && (
-        <TextLink
-          label={t('script.showAllLines', { total: lineCount })}
-          onPress={toggleExpansion}
-        />
+      {laneLayout.hasHiddenLines && (isSpread || canExpand) && (
+        <TextLink label={t('script.showAllLines', { total: lineCount })} onPress={showAllLines} />
       )}
       {mode !== 'read' && (
         <View style={styles.tools}>
