@@ -3,7 +3,7 @@ import { createShot, deleteShot, saveShot, type Shot } from '@fanoos/screenplay'
 import { selectProductionData } from '../openScript/openScriptSelectors';
 import type { AppThunk } from '../store';
 import { selectDeskScene, selectOpenShot, selectShootDate, selectShotTakes } from './deskSelectors';
-import { applyTypedEntry, saveEntry, updateDeskSession } from './deskThunks';
+import { applyTypedEntry, openDeskScene, saveEntry, updateDeskSession } from './deskThunks';
 import { deskViewChanged, scriptSelectionReplaced } from './deskViewSlice';
 import { removeTakeDrafts } from './takeThunks';
 
@@ -19,6 +19,15 @@ export function openShot(shotId: string | null): AppThunk {
         isScriptExpanded: false,
       }),
     );
+  };
+}
+
+/** Moves the desk to the scene and shot of a take, with the take in the form. */
+export function openTake(shot: Shot, takeId: string): AppThunk {
+  return dispatch => {
+    dispatch(openDeskScene(shot.sceneId));
+    dispatch(openShot(shot.id));
+    dispatch(deskViewChanged({ editedTakeId: takeId }));
   };
 }
 

@@ -136,6 +136,16 @@ describe('the Daily Log', () => {
     expect(screen.queryByText('Pickup')).toBeNull();
   });
 
+  it('opens a tapped take for correction in its own scene', async () => {
+    const takes = [buildTake({ comment: 'Boat horn' })];
+    await renderDesk({ shots: [buildShot({ sceneId: 'scene-2' })], takes });
+    await press('Daily Log');
+
+    await press(/Boat horn/);
+
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Boat horn');
+  });
+
   it('opens any date from the calendar', async () => {
     await renderDailyLog();
 

@@ -1,47 +1,59 @@
 import { SPACING } from '@fanoos/design-tokens';
 import type { DailyLog, DailyLogScene, DailyLogShot, DailyLogTake } from '@fanoos/screenplay';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useAppDispatch } from '../../../hooks/useAppStore';
 import { formatFullDate, joinDetails } from '../../../i18n/productionLabels';
 import { getRevisionName } from '../../../i18n/revisionName';
+import { openTake } from '../../../stores/production/shotThunks';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedCell } from '../../ui/GroupedList';
 import { LogSceneRow, LogShotRow, LogTakeRow } from './LogRows';
 
-type LogEntry =
-  | { type: 'scene'; record: DailyLogScene }
-  | { type: 'shot'; record: DailyLogShot }
-  | { type: 'take'; record: DailyLogTake };
+/** One row of the list. It shows the innermost record that it has. */
+interface LogEntry {
+  scene: DailyLogScene;
+  shot?: DailyLogShot;
+  take?: DailyLogTake;
+}
 
 function listLogEntries(log: DailyLog): LogEntry[] {
   const entries: LogEntry[] = [];
   for (const scene of log.scenes) {
-    entries.push({ type: 'scene', record: scene });
+    entries.push({ scene });
     for (const shot of scene.shots) {
-      entries.push({ type: 'shot', record: shot });
-      for (const take of shot.takes) entries.push({ type: 'take', record: take });
+      entries.push({ scene, shot });
+      for (const take of shot.takes) entries.push({ scene, shot, take });
     }
   }
   return entries;
 }
 
-function renderEntry({ type, record }: LogEntry): ReactElement {
-  switch (type) {
-    case 'scene':
-      return <LogSceneRow scene={record} />;
-    case 'shot':
-      return <LogShotRow shot={record} />;
-    case 'take':
-      return <LogTakeRow take={record} />;
-  }
-}
-
-/** The day's scenes, shots and takes in shooting order. */
+/** The day's scenes, shots and takes in shooting order. A tap on a take edits it on the desk. */
 export function LogEntries({ log }: { log: DailyLog }): ReactElement {
   const { t } = useTranslation('production');
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+
+  const editTake = useCallback(
+    (shot: DailyLogShot, takeId: string) => {
+      dispatch(openTake(shot, takeId));
+      navigation.goBack();
+    },
+    [dispatch, navigation],
+  );
+
+  function renderEntry({ scene, shot, take }: LogEntry): ReactElement {
+    if (!shot) return <LogSceneRow scene={scene} />;
+    if (!take) return <LogShotRow shot={shot} />;
+    return (
+      <LogTakeRow shot={shot} take={take} onEdit={scene.heading === null ? undefined : editTake} />
+    );
+  }
 
   if (log.scenes.length === 0) {
     return (
@@ -74,7 +86,7 @@ export function LogEntries({ log }: { log: DailyLog }): ReactElement {
     <FlatList
       key={log.date}
       data={entries}
-      keyExtractor={entry => entry.record.id}
+      keyExtractor={({ scene, shot, take }) => (take ?? shot ?? scene).id}
       windowSize={3}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -11,6 +11,7 @@ import { createStyleHook } from '../../../theme/theme';
 import { SceneHeadingText } from '../../scenes/SceneHeadingText';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
 import { ShotSummary } from '../shots/ShotSummary';
 import { TakeSummary } from '../takes/TakeSummary';
 
@@ -50,7 +51,18 @@ export const LogShotRow = memo(function LogShotRow({ shot }: { shot: DailyLogSho
   );
 });
 
-export const LogTakeRow = memo(function LogTakeRow({ take }: { take: DailyLogTake }): ReactElement {
+interface LogTakeRowProps {
+  shot: DailyLogShot;
+  take: DailyLogTake;
+  /** Undefined for a take of a removed scene, which the desk cannot show. */
+  onEdit: ((shot: DailyLogShot, takeId: string) => void) | undefined;
+}
+
+export const LogTakeRow = memo(function LogTakeRow({
+  shot,
+  take,
+  onEdit,
+}: LogTakeRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
   const { duration, cameraRoll, soundRoll, clipName } = take;
@@ -60,17 +72,35 @@ export const LogTakeRow = memo(function LogTakeRow({ take }: { take: DailyLogTak
     clipName && t('takes.values.clipName', { value: clipName }),
     duration && `${t('columns.duration')} ${duration}`,
   ]);
-  return (
-    <View accessible style={[styles.row, take.preferred && styles.preferredRow]}>
+  const rowStyle = [styles.row, take.preferred && styles.preferredRow];
+  const content = (
+    <>
       <TakeSummary take={take} detail={detail} />
-      <View style={styles.star}>
-        {take.preferred && (
-          <View accessible role="img" aria-label={t('takes.preferred')}>
-            <Icon name="star" size={STAR_SIZE} color="accentFill" />
-          </View>
-        )}
+      {take.preferred ? (
+        <View accessible role="img" aria-label={t('takes.preferred')}>
+          <Icon name="star" size={STAR_SIZE} color="accentFill" />
+        </View>
+      ) : (
+        <View style={styles.star} />
+      )}
+    </>
+  );
+
+  if (!onEdit) {
+    return (
+      <View accessible style={rowStyle}>
+        {content}
       </View>
-    </View>
+    );
+  }
+  return (
+    <Touchable
+      accessibilityHint={t('takes.edit', { number: take.number })}
+      onPress={() => onEdit(shot, take.id)}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
   );
 });
 

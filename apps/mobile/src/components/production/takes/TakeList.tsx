@@ -1,6 +1,6 @@
 import { RADII, SIZES, SPACING } from '@fanoos/design-tokens';
 import { togglePreferredTake, type Shot, type Take } from '@fanoos/screenplay';
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
@@ -28,12 +28,15 @@ interface TakeRowProps {
   take: Take;
   isPreferred: boolean;
   isCompact: boolean;
+  /** Set only on the row whose take is in the form. */
+  editedRowRef: RefObject<View | null> | undefined;
 }
 
 const TakeRow = memo(function TakeRow({
   take,
   isPreferred,
   isCompact,
+  editedRowRef,
 }: TakeRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
@@ -48,6 +51,7 @@ const TakeRow = memo(function TakeRow({
   const hints = [t(`statuses.${take.status}`), formatTimecodeRange(take), take.comment, detail];
   return (
     <View style={[styles.row, isPreferred && styles.preferredRow]}>
+      {editedRowRef && <View ref={editedRowRef} style={styles.editMark} />}
       <Touchable
         aria-label={t('takes.edit', { number })}
         accessibilityHint={joinDetails(hints)}
@@ -73,22 +77,35 @@ const TakeRow = memo(function TakeRow({
   );
 });
 
-/** Takes the room that the form leaves, and keeps the latest take in view. */
+/** Fills the height that the form leaves, and keeps the edited or the latest take in view. */
 export function TakeList({ shot }: { shot: Shot }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('production');
   const takes = useAppSelector(state => selectShotTakes(state, shot.id));
+  const editedTakeId = useAppSelector(state => state.deskView.editedTakeId);
   const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const editedRowRef = useRef<View>(null);
   const revealedCount = useRef(0);
   const [isCompact, setIsCompact] = useState(false);
 
+  const revealCurrentTake = (): void => {
+    if (editedRowRef.current && contentRef.current) {
+      editedRowRef.current.measureLayout(contentRef.current, (_left, top) =>
+        scrollRef.current?.scrollTo({ y: top, animated: false }),
+      );
+    } else {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  };
+
   const fitToLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
     setIsCompact(nativeEvent.layout.width < MIN_FULL_ROW_WIDTH);
-    scrollRef.current?.scrollToEnd({ animated: false });
+    revealCurrentTake();
   };
 
   const revealNewTake = (): void => {
-    if (takes.length > revealedCount.current) scrollRef.current?.scrollToEnd({ animated: false });
+    if (takes.length > revealedCount.current) revealCurrentTake();
     revealedCount.current = takes.length;
   };
 
@@ -109,16 +126,19 @@ export function TakeList({ shot }: { shot: Shot }): ReactElement {
           </AppText>
         </View>
       ) : (
-        <ListGroup>
-          {takes.map(take => (
-            <TakeRow
-              key={take.id}
-              take={take}
-              isPreferred={take.id === shot.preferredTakeId}
-              isCompact={isCompact}
-            />
-          ))}
-        </ListGroup>
+        <View ref={contentRef} collapsable={false}>
+          <ListGroup>
+            {takes.map(take => (
+              <TakeRow
+                key={take.id}
+                take={take}
+                isPreferred={take.id === shot.preferredTakeId}
+                isCompact={isCompact}
+                editedRowRef={take.id === editedTakeId ? editedRowRef : undefined}
+              />
+            ))}
+          </ListGroup>
+        </View>
       )}
     </ScrollView>
   );
@@ -129,6 +149,14 @@ const useStyles = createStyleHook(({ colors }) => ({
   empty: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xxl },
   row: { flexDirection: 'row' },
   preferredRow: { backgroundColor: colors.accentTint },
+  editMark: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    width: SPACING.xs,
+    backgroundColor: colors.accentFill,
+  },
   summary: {
     flex: 1,
     flexDirection: 'row',
