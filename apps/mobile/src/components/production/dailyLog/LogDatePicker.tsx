@@ -11,8 +11,8 @@ import {
   selectShootDays,
 } from '../../../stores/production/deskSelectors';
 import { Chip } from '../../ui/Chip';
-import { Sheet } from '../../ui/Sheet';
-import { ShootCalendar, type ShootCalendarProps } from '../shootDay/ShootCalendar';
+import type { ShootCalendarProps } from '../shootDay/ShootCalendar';
+import { ShootCalendarSheet } from '../shootDay/ShootCalendarSheet';
 
 /** The shoot dates, latest first, after a calendar that offers any date. */
 export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElement {
@@ -26,11 +26,6 @@ export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElem
   const describeDate = (listedDate: string): string => {
     const shootDay = [currentDay, ...storedDays].find(day => day.date === listedDate);
     return shootDay ? describeShootDay(shootDay) : formatDayAndMonth(listedDate);
-  };
-
-  const chooseDate = (newDate: string): void => {
-    setIsCalendarOpen(false);
-    onChange(newDate);
   };
 
   return (
@@ -58,9 +53,12 @@ export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElem
         )}
       />
       {isCalendarOpen && (
-        <Sheet title={t('log.pickDate')} onClose={() => setIsCalendarOpen(false)}>
-          <ShootCalendar date={date} onChange={chooseDate} />
-        </Sheet>
+        <ShootCalendarSheet
+          title={t('log.pickDate')}
+          date={date}
+          onChange={onChange}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
     </View>
   );

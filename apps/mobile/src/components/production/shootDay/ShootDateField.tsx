@@ -5,28 +5,33 @@ import { formatFullDate } from '../../../i18n/productionLabels';
 import { Icon } from '../../ui/Icon';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { ShootCalendar, type ShootCalendarProps } from './ShootCalendar';
+import type { ShootCalendarProps } from './ShootCalendar';
+import { ShootCalendarSheet } from './ShootCalendarSheet';
 
-/** A date that unfolds into a calendar in place. */
+/** The calendar opens in a sheet, because a tab is too narrow for seven touch targets. */
 export function ShootDateField({ date, onChange }: ShootCalendarProps): ReactElement {
   const { t } = useTranslation('production');
   const [isOpen, setIsOpen] = useState(false);
 
-  const chooseDate = (newDate: string): void => {
-    setIsOpen(false);
-    onChange(newDate);
-  };
-
   return (
-    <ListGroup>
-      <ListRow
-        icon="calendar-outline"
-        title={t('day.date')}
-        subtitle={formatFullDate(date)}
-        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="tertiaryText" />}
-        onPress={() => setIsOpen(!isOpen)}
-      />
-      {isOpen && <ShootCalendar date={date} onChange={chooseDate} />}
-    </ListGroup>
+    <>
+      <ListGroup>
+        <ListRow
+          icon="calendar-outline"
+          title={t('day.date')}
+          subtitle={formatFullDate(date)}
+          trailing={<Icon name="chevron-down" color="tertiaryText" />}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListGroup>
+      {isOpen && (
+        <ShootCalendarSheet
+          title={t('day.date')}
+          date={date}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }
