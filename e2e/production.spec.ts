@@ -66,7 +66,7 @@ test('a shoot day runs offline from the first line to the editor’s log', async
   await app.press('production:lining.openTakes', 'button', { code: '1' });
   await logTake(app, 1, 'falsestart');
   await page.getByRole('textbox', { name: 'Timecode in' }).pressSequentially('21060208');
-  await page.getByRole('textbox', { name: 'Timecode out' }).pressSequentially('21071120');
+  await page.keyboard.type('21071120');
   await logTake(app, 2, 'good');
   await app.press('production:takes.prefer', 'checkbox', { number: 2 });
   await page.waitForFunction(() => fanoosDev.store.getState().saveStatus === 'saved');

@@ -1,8 +1,8 @@
 import { SIZES, SPACING } from '@fanoos/design-tokens';
-import { getTimecodeBase, toAsciiDigits, type TakeDraft } from '@fanoos/screenplay';
-import type { ReactElement } from 'react';
+import { getTimecodeBase, parseTimecode, toAsciiDigits, type TakeDraft } from '@fanoos/screenplay';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { formatWithMask } from 'react-native-mask-input';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -35,11 +35,19 @@ export function TimecodeFields({
   onChange,
 }: TimecodeFieldsProps): ReactElement {
   const { t } = useTranslation('production');
-  const lastFrame = useAppSelector(state => getTimecodeBase(selectScript(state).frameRate) - 1);
+  const frameRate = useAppSelector(state => selectScript(state).frameRate);
+  const lastFrame = getTimecodeBase(frameRate) - 1;
+  const outInputRef = useRef<TextInput>(null);
   const invalidFields = TIMECODE_FIELDS.filter(
     field => errors[field] && (showsIncomplete || draft[field].length === PLACEHOLDER.length),
   );
   const [error] = invalidFields.map(field => errors[field]);
+
+  const changeTimecode = (field: (typeof TIMECODE_FIELDS)[number], text: string): void => {
+    onChange({ [field]: text });
+    const completesIn = field === 'tcIn' && parseTimecode(text, frameRate) !== null;
+    if (completesIn && draft.tcOut === '') outInputRef.current?.focus();
+  };
 
   return (
     <>
@@ -53,7 +61,8 @@ export function TimecodeFields({
             placeholder={PLACEHOLDER}
             value={draft[field]}
             normalizeText={maskTimecode}
-            onChangeText={text => onChange({ [field]: text })}
+            onChangeText={text => changeTimecode(field, text)}
+            inputRef={field === 'tcOut' ? outInputRef : undefined}
             isInvalid={invalidFields.includes(field)}
             style={styles.field}
           />
