@@ -37,10 +37,14 @@ export function removeTakeDrafts(draftIds: readonly string[]): AppThunk {
 export function discardTakeForm(draftId: string): AppThunk {
   return (dispatch, getState) => {
     const typedFields = selectDeskSession(getState()).takeDrafts[draftId];
+    const { editedTakeId } = getState().deskView;
     dispatch(removeTakeDrafts([draftId]));
     if (!typedFields) return;
-    const message = i18n.t('production:takes.discarded');
-    dispatch(showDeskUndoToast(message, changeTakeDraft(draftId, typedFields)));
+    const restoreForm = (): void => {
+      dispatch(changeTakeDraft(draftId, typedFields));
+      dispatch(deskViewChanged({ editedTakeId }));
+    };
+    dispatch(showDeskUndoToast(i18n.t('production:takes.discarded'), restoreForm));
   };
 }
 

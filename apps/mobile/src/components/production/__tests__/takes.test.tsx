@@ -147,6 +147,17 @@ describe('the take form', () => {
     expect(getData().takes).toEqual([{ ...take, status: 'falsestart' }]);
   });
 
+  it('returns to a discarded edit on Undo', async () => {
+    await renderTakeLogger({ takes: [buildTake()] });
+    await press('Edit take 1');
+    await fillField('Comment', 'Boat horn');
+    await press('Discard what I entered');
+
+    await press('Undo');
+
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Boat horn');
+  });
+
   it('deletes a take after confirmation', async () => {
     const { getData } = await renderTakeLogger({ takes: [buildTake()] });
     await press('Edit take 1');
