@@ -17,9 +17,10 @@ export function saveShootDay(data: ProductionData, shootDay: ShootDay): Producti
   };
 }
 
-/** Lists each date that has a shoot day, a shot or a take, earliest first. */
+/** Lists each date that has a shot, a take or notes to the editor, earliest first. */
 export function listShootDates({ shootDays, shots, takes }: ProductionData): string[] {
-  const dates = new Set(shootDays.map(day => day.date));
+  const daysWithNotes = shootDays.filter(day => day.editorNotes.trim() !== '');
+  const dates = new Set(daysWithNotes.map(day => day.date));
   for (const shot of shots) dates.add(shot.shootDate);
   for (const take of takes) dates.add(take.shootDate);
   return [...dates].sort();

@@ -6,7 +6,7 @@ import { getShootDay, listShootDates, needsShootDayConfirmation, saveShootDay } 
 const data = saveShootDay(buildProductionData({ shots: [buildShot()], takes: [buildTake()] }), {
   date: '2027-01-07',
   dayNumber: 5,
-  editorNotes: '',
+  editorNotes: 'Rained off.',
 });
 
 it('numbers a new day after the day before it', () => {
@@ -15,6 +15,12 @@ it('numbers a new day after the day before it', () => {
 
 it('lists each shoot date once', () => {
   expect(listShootDates(data)).toEqual(['2027-01-07', '2027-01-08']);
+});
+
+it('does not list a day that was chosen and left empty', () => {
+  const shootDays = [{ date: '2027-01-07', dayNumber: 1, editorNotes: '' }];
+
+  expect(listShootDates(buildProductionData({ shootDays }))).toEqual([]);
 });
 
 it.each([
