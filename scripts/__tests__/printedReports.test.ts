@@ -97,6 +97,15 @@ describe('a report printed by Chromium', () => {
     expect(pageTexts.map(text => text.split('3A').length - 1)).toEqual([2, 2, 0, 0]);
   });
 
+  it('has each of a page’s 17 shots in the legend when their descriptions are long', async () => {
+    const bundle = buildBundle();
+    for (const shot of bundle.productionData.shots) shot.description = 'Slow push in. '.repeat(6);
+
+    const [firstPage] = await printPageTexts((await buildReports(bundle)).linedScript);
+
+    expect(firstPage.match(/Cam A/g)).toHaveLength(17);
+  });
+
   it('prints the lined script’s 12 pt text at 80 percent', async () => {
     const pdf = await getDocumentProxy(await printer.printPdf((await buildReports()).linedScript));
 

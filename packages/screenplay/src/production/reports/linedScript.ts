@@ -21,6 +21,8 @@ const MIN_LANE_WIDTH = 9.5;
 const MAX_LANE_WIDTH = 28;
 const LABEL_CHARACTER_WIDTH = 4.8;
 const LABEL_PADDING = 2;
+/** As many as fit below a reduced page of the shortest paper. */
+const MAX_LEGEND_ROW_COUNT = 11;
 const WAVE_AMPLITUDE = 1.8;
 const CROSSBAR_PATH = 'm-3.5 0h7';
 const ARROW_PATH = 'v9m-3 -4l3 4l3 -4';
@@ -38,7 +40,7 @@ function buildCss({ width, height, direction }: PageGeometry): string {
 .label{position:absolute;font-size:8pt;line-height:9pt;transform:translate(-50%,-100%)}
 .label.rotated{transform:translateY(-50%) rotate(-90deg);transform-origin:left}
 .legend{position:absolute;inset:${height * PAGE_SCALE - 24}pt 36pt 24pt;display:flex;flex-wrap:wrap;align-content:flex-start;overflow:hidden;padding-top:6pt;border-top:.5pt solid #999;font-size:8pt;line-height:11pt}
-.legend p{display:flex;gap:6pt;box-sizing:border-box;min-width:50%;max-width:100%;margin:1pt 0;padding:0 3pt;white-space:nowrap}
+.legend p{display:flex;gap:6pt;box-sizing:border-box;overflow-x:clip;margin:1pt 0;padding:0 3pt;white-space:nowrap}
 .legend p>span{flex:none;color:#555}
 .legend p>span:first-of-type{flex:0 1 auto;overflow-x:clip;min-width:0;text-overflow:ellipsis;color:#000}`;
 }
@@ -85,6 +87,14 @@ function listLegendTexts(shot: Shot, labels: LinedScriptLabels): string[] {
   return [shot.description, labels.describeCamera(shot), shot.lens];
 }
 
+/** An entry takes the width of its text while each could have a row. More entries share the rows. */
+function getLegendEntryStyle(entryCount: number): string {
+  const columnCount = Math.ceil(entryCount / MAX_LEGEND_ROW_COUNT);
+  return columnCount === 1
+    ? 'min-width:50%;max-width:100%'
+    : `width:${Math.floor(100 / columnCount)}%`;
+}
+
 function renderLegend(
   segments: readonly PageSegment[],
   { direction }: PageGeometry,
@@ -92,10 +102,11 @@ function renderLegend(
 ): string {
   if (segments.length === 0) return '';
   const spansByShotId = new Map(segments.map(({ span }) => [span.shot.id, span]));
+  const entryStyle = getLegendEntryStyle(spansByShotId.size);
   const entries = Array.from(spansByShotId.values(), ({ line, shot }) => {
     const code = `<b class="code" style="background:${line.color}">${renderReportText(shot.code)}</b>`;
     const texts = listLegendTexts(shot, labels).map(text => renderReportText(text));
-    return `<p>${code}${texts.join('')}</p>`;
+    return `<p style="${entryStyle}">${code}${texts.join('')}</p>`;
   });
   return `<div class="legend" lang="en" dir="${direction}">${entries.join('')}</div>`;
 }
