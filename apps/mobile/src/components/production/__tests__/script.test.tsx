@@ -1,8 +1,9 @@
 import { buildBreakdownItem, buildCoverageLine, buildShot } from '@fanoos/screenplay/test-utils';
-import { screen } from '@testing-library/react-native';
+import { renderHook, screen } from '@testing-library/react-native';
 
 import { renderDesk } from '../../../test-utils/deskSteps';
 import { fillField, press } from '../../../test-utils/renderApp';
+import { useScriptScroll } from '../script/useScriptScroll';
 
 const LINE = buildCoverageLine({
   elementIds: ['action', 'cue-1', 'dialogue-1', 'cue-2', 'dialogue-2'],
@@ -32,6 +33,16 @@ describe('choosing a scene', () => {
 
     expect(screen.getByRole('radio', { name: 'Scene 2' })).toBeChecked();
   });
+});
+
+it('asks for more rows of a scene when the mounted ones are too few to scroll', () => {
+  const onNearEnd = jest.fn();
+  const { viewProps } = renderHook(() => useScriptScroll(onNearEnd)).result.current;
+
+  viewProps.onLayout({ nativeEvent: { layout: { height: 1_300 } } });
+  viewProps.onContentSizeChange(600, 1_200);
+
+  expect(onNearEnd).toHaveBeenCalledTimes(1);
 });
 
 describe('lining', () => {

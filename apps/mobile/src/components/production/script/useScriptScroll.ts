@@ -22,17 +22,19 @@ export function useScriptScroll(onNearEnd: () => void): ScriptScroll {
   const metrics = useRef<ScrollMetrics>({ offset: 0, viewportHeight: 0, contentHeight: 0 });
   const gesture = useMemo(() => Gesture.Native(), []);
 
+  function updateMetrics(changes: Partial<ScrollMetrics>): void {
+    const { offset, viewportHeight, contentHeight } = Object.assign(metrics.current, changes);
+    if (contentHeight > 0 && offset + 2 * viewportHeight > contentHeight) onNearEnd();
+  }
+
   return {
     gesture,
     viewProps: {
       ref: scrollRef,
       scrollEventThrottle: 16,
-      onLayout: event => (metrics.current.viewportHeight = event.nativeEvent.layout.height),
-      onContentSizeChange: (_width, height) => (metrics.current.contentHeight = height),
-      onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-        metrics.current.offset = contentOffset.y;
-        if (contentOffset.y + 2 * layoutMeasurement.height > contentSize.height) onNearEnd();
-      },
+      onLayout: event => updateMetrics({ viewportHeight: event.nativeEvent.layout.height }),
+      onContentSizeChange: (_width, contentHeight) => updateMetrics({ contentHeight }),
+      onScroll: event => updateMetrics({ offset: event.nativeEvent.contentOffset.y }),
     },
     getMetrics: () => metrics.current,
     scrollBy: distance => {
