@@ -16,7 +16,8 @@ export function observePosture(): PostureService {
   }
 
   devicePostureModule?.addListener('onReading', reading => {
-    lastReading = reading;
+    // Each return to the foreground reports no angle until the sensor's first event.
+    lastReading = { ...reading, hingeAngle: reading.hingeAngle ?? lastReading.hingeAngle };
     updatePosture();
   });
   Dimensions.addEventListener('change', updatePosture);
