@@ -181,6 +181,18 @@ describe('the widget', () => {
     expect(services.widget.content).toMatchObject({ direction: 'rtl', captureLabel: 'دوّن فكرة' });
   });
 
+  it('follows a change that is reverted during its update', async () => {
+    const { services, store } = await renderApp();
+
+    act(() => {
+      store.dispatch(settingsChanged({ interfaceLanguage: 'ar' }));
+      store.dispatch(settingsChanged({ interfaceLanguage: 'en' }));
+    });
+    await advanceTime();
+
+    expect(services.widget.content.captureLabel).toBe('Capture');
+  });
+
   it('forgets a deleted script', async () => {
     const { services } = await renderApp({ scripts: [document] });
 

@@ -20,6 +20,8 @@ export function startWidgetListener({ context, startListening }: ListenerSetup):
         state.settings.interfaceLanguage ?? matchLanguage(context.locale.getLanguageTags());
       const content = buildWidgetContent(selectScriptSummaries(state)[0], language);
       if (shallowEqual(content, shownContent)) return;
+      // Unknown until the update finishes, so that a change back is not skipped meanwhile.
+      shownContent = undefined;
       await context.widget.showContent(content);
       shownContent = content;
     },
