@@ -13,11 +13,14 @@ import { LanternMark } from '../ui/LanternMark';
 import { Screen } from '../ui/Screen';
 
 const MARK_SIZE = 24;
+/** A keyboard leaves less than this, and the field and its button need all of it. */
+const MIN_HEIGHT_WITH_HEADER = 240;
 
 function CoverScreen(): ReactElement {
   const { t } = useTranslation('capture');
   const store = useAppStore();
   const [wasWriting] = useState(() => store.getState().editor.mode === 'writing');
+  const [hasHeader, setHasHeader] = useState(true);
 
   // Unfolding puts the idea in the inbox and gives the caret back to the script.
   useEffect(
@@ -39,8 +42,16 @@ function CoverScreen(): ReactElement {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Screen layout="fixed" header={header}>
-        <QuickCapture />
+      <Screen layout="fixed">
+        <View
+          style={styles.content}
+          onLayout={event =>
+            setHasHeader(event.nativeEvent.layout.height >= MIN_HEIGHT_WITH_HEADER)
+          }
+        >
+          {hasHeader && header}
+          <QuickCapture />
+        </View>
       </Screen>
     </View>
   );
@@ -61,11 +72,13 @@ export function CoverGate({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  content: { flex: 1, paddingTop: SPACING.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
   },
 });
