@@ -8,6 +8,7 @@ import {
   isValidCaptureText,
   type Capture,
 } from '../../stores/capture/capturesSlice';
+import { AppText } from '../ui/AppText';
 import { Sheet } from '../ui/Sheet';
 import { CaptureField } from './CaptureField';
 
@@ -32,6 +33,9 @@ export function EditCaptureSheet({ capture, onClose }: EditCaptureSheetProps): R
 
   return (
     <Sheet title={t('edit')} onClose={onClose}>
+      <AppText variant="caption" color="secondaryText">
+        {t('useHint')}
+      </AppText>
       <CaptureField
         text={text}
         onChangeText={changeText}
