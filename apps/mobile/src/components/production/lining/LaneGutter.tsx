@@ -54,7 +54,9 @@ export function LaneGutter({ layout, direction, extents, drag }: LaneGutterProps
       : sliceExtents(span.firstIndex, span.lastIndex);
 
   const activeLane = isDrawing ? spans.length : (selectedSpan?.lane ?? spreadLane ?? 0);
-  const activeLaneOffset = Math.max(0, getLaneLeft(activeLane) + (laneWidth - gutterWidth) / 2);
+  // Centres the active lane as nearly as whole lanes allow.
+  const leadingLaneCount = Math.floor(gutterWidth / laneWidth / 2);
+  const activeLaneOffset = Math.max(0, getLaneLeft(activeLane) - leadingLaneCount * laneWidth);
   const revealActiveLane = useCallback(() => {
     scrollRef.current?.scrollTo({ x: activeLaneOffset, animated: false });
   }, [activeLaneOffset]);
@@ -68,6 +70,7 @@ export function LaneGutter({ layout, direction, extents, drag }: LaneGutterProps
       onContentSizeChange={revealActiveLane}
       keyboardShouldPersistTaps="handled"
       alwaysBounceHorizontal={false}
+      style={{ maxWidth: gutterWidth }}
       contentContainerStyle={{ width: contentWidth }}
     >
       {spans.map(span => (

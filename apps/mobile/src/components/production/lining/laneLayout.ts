@@ -3,7 +3,8 @@ import { SIZES } from '@fanoos/design-tokens';
 /** Holds a label that is turned on its side. */
 const MIN_LANE_WIDTH = 20;
 const MIN_LANE_COUNT = 3;
-const MIN_TEXT_WIDTH = 220;
+/** Leaves two full lanes on the narrowest tablet. */
+const MIN_TEXT_WIDTH = 210;
 /** Empty lanes stay within the first share of the pane. The gutter never passes the second. */
 const PREFERRED_GUTTER_SHARE = 0.28;
 const MAX_GUTTER_SHARE = 0.47;

@@ -77,7 +77,9 @@ export function ScriptPane({ scene, isExpandable }: ScriptPaneProps): ReactEleme
       </View>
       <SceneScript key={scene.id} scene={scene} width={width} laneLayout={laneLayout} />
       {laneLayout.hasHiddenLines && (isSpread || canExpand) && (
-        <TextLink label={t('script.showAllLines', { total: lineCount })} onPress={showAllLines} />
+        <View style={styles.link}>
+          <TextLink label={t('script.showAllLines', { total: lineCount })} onPress={showAllLines} />
+        </View>
       )}
       {mode !== 'read' && (
         <View style={styles.tools}>
@@ -108,6 +110,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     padding: 2,
   },
   modes: { width: '100%', maxWidth: 280 },
+  link: { borderTopWidth: 1, borderTopColor: colors.outline },
   tools: {
     gap: SPACING.xs,
     padding: SPACING.md,
