@@ -19,6 +19,7 @@ test('captures in the editor and the inbox', async ({ app, page, captureScreen }
   const ideas = SAMPLE_CONTENT[app.language].captures;
   for (const idea of ideas) {
     await app.openTool('capture:inbox.title');
+    if (idea === ideas[0]) await captureScreen('captures-sheet-empty');
     await app.press('capture:captureIdea');
     await app.getControl('capture:field', 'textbox').fill(idea);
     await app.press('actions.save');

@@ -26,7 +26,6 @@ test('empty desk', async ({ app, page, captureScreen }) => {
   await captureScreen('production-lock-offer');
   await app.press('production:lock.decline');
   await fillField(app, 'shots.code', '');
-  await app.press('production:day.date');
   await captureScreen('production-shot-form');
   await fillField(app, 'shots.code', '1');
   await app.press('actions.done');
@@ -37,11 +36,12 @@ test('empty desk', async ({ app, page, captureScreen }) => {
 
 test('takes', async ({ app, captureScreen }) => {
   await openSampleShootDay(app);
-  await app.press('production:lining.openTakes', 'button', { code: '1A' });
+  await app.press('production:shots.name', 'button', { code: '1A' });
   await fillField(app, 'columns.tcIn', '21130500');
   await fillField(app, 'columns.tcOut', '21125810');
   await captureScreen('production-takes');
   await app.press('production:takes.edit', 'button', { number: 2 });
+  await captureScreen('production-take-edit');
   await app.press('production:takes.changeNumber');
   await fillField(app, 'takes.number', '3');
   await app.setStorageFault('full');
@@ -51,6 +51,9 @@ test('takes', async ({ app, captureScreen }) => {
 
 test('lining and breakdown', async ({ app, page, captureScreen }) => {
   await openSampleShootDay(app);
+  await captureScreen('production-shots');
+  const overview = app.getControl('production:script.spreadLines');
+  if (await overview.isVisible()) await overview.click();
   await app.press('production:lining.edit', 'button', { code: '1A' });
   await app.press('production:lining.tools.offCamera', 'checkbox');
   await captureScreen('production-lining');
@@ -69,6 +72,17 @@ test('lining and breakdown', async ({ app, page, captureScreen }) => {
   await captureScreen('production-twelve-setups');
   await app.press('production:script.expand');
   await captureScreen('production-twelve-setups-wide');
+  await app.press('production:script.collapse');
+  await overview.click();
+  await captureScreen('production-twelve-setups-spread');
+  await app.press('production:findScene');
+  await captureScreen('production-scene-picker');
+});
+
+test('script without scenes', async ({ app, page, captureScreen }) => {
+  await app.openScript(await page.evaluate(() => fanoosDev.addFountainScript('FADE IN:')));
+  await app.press('production:open');
+  await captureScreen('production-no-scenes');
 });
 
 test('shoot day and log', async ({ app, page, captureScreen }) => {
@@ -88,11 +102,13 @@ test('shoot day and log', async ({ app, page, captureScreen }) => {
   await captureScreen('production-day-confirmation');
   await app.press('production:day.chooseOther');
   await captureScreen('production-day');
+  await app.press('production:day.date');
+  await captureScreen('production-day-calendar');
 });
 
 test('book posture', async ({ app, page, captureScreen }) => {
   await openSampleShootDay(app);
-  await app.press('production:lining.openTakes', 'button', { code: '1A' });
+  await app.press('production:shots.name', 'button', { code: '1A' });
   await page.setViewportSize({ width: 840, height: 700 });
   await page.waitForTimeout(100);
   await page.evaluate(() => fanoosDev.setPosture('book'));
