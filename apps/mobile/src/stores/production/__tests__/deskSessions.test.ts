@@ -1,6 +1,10 @@
-import { buildProductionData, buildShot } from '@fanoos/screenplay/test-utils';
+import {
+  buildDocument,
+  buildHeading,
+  buildProductionData,
+  buildShot,
+} from '@fanoos/screenplay/test-utils';
 
-import { DESK_SCRIPT } from '../../../test-utils/deskSteps';
 import { killAtEachWrite, startStoreWithOpenScript } from '../../../test-utils/startStore';
 import { deleteScript } from '../../library/libraryThunks';
 import { selectProductionData } from '../../openScript/openScriptSelectors';
@@ -9,12 +13,13 @@ import { selectDeskSession } from '../deskSelectors';
 import { startDeskSession } from '../deskThunks';
 import { changeTakeDraft, submitTakeForm } from '../takeThunks';
 
-const SCRIPT_ID = DESK_SCRIPT.script.id;
+const DOCUMENT = buildDocument([buildHeading({ id: 'scene' })]);
+const SCRIPT_ID = DOCUMENT.script.id;
 const SHOT = buildShot();
 
 async function startStoreWithSavedDraft(services) {
   const store = await startStoreWithOpenScript(services, {
-    document: DESK_SCRIPT,
+    document: DOCUMENT,
     productionData: buildProductionData({ shots: [SHOT] }),
   });
   store.dispatch(startDeskSession());
