@@ -6,12 +6,10 @@ import { test } from './support/app';
 import { dragFinger, getCenter, startTouchDrag } from './support/desk';
 import { readPrintedPages } from './support/printView';
 
-const BEAT_COUNT = 90;
-const LONG_SCENE = [
-  'Title: Long scene',
-  'INT. HALL - DAY #4#',
-  ...Array.from({ length: BEAT_COUNT }, (_, index) => `Beat number ${index + 1}.`),
-].join('\n\n');
+/** Enough to scroll. */
+const SHORT_SCENE_BEAT_COUNT = 22;
+/** More than the desk mounts at first. */
+const LONG_SCENE_BEAT_COUNT = 64;
 
 test.use({ viewport: { width: 1180, height: 820 }, hasTouch: true });
 
@@ -30,9 +28,11 @@ function readLineEnds(page) {
   });
 }
 
-async function startLiningLongScene(app) {
+async function startLining(app, beatCount = SHORT_SCENE_BEAT_COUNT) {
+  const beats = Array.from({ length: beatCount }, (_, index) => `Beat number ${index + 1}.`);
+  const fountain = ['Title: Beats', 'INT. HALL - DAY #4#', ...beats].join('\n\n');
   await app.openScript(
-    await app.page.evaluate(text => fanoosDev.addFountainScript(text), LONG_SCENE),
+    await app.page.evaluate(text => fanoosDev.addFountainScript(text), fountain),
   );
   await app.press('production:open');
   await app.press('production:modes.line', 'radio');
@@ -90,7 +90,7 @@ test('a shoot day runs offline from the first line to the editor’s log', async
 });
 
 test('a drag on the text draws without scrolling', async ({ app, page }) => {
-  await startLiningLongScene(app);
+  await startLining(app);
   const firstRowCenter = await getRowCenter(page, 'Beat number 1.');
 
   await dragBetweenRows(page, 'Beat number 9.', 'Beat number 3.');
@@ -100,7 +100,7 @@ test('a drag on the text draws without scrolling', async ({ app, page }) => {
 });
 
 test('a drag in the margin scrolls without drawing', async ({ app, page }) => {
-  await startLiningLongScene(app);
+  await startLining(app);
   const { y } = await getRowCenter(page, 'Beat number 9.');
   const marginX = 640;
 
@@ -113,7 +113,7 @@ test('a drag in the margin scrolls without drawing', async ({ app, page }) => {
 });
 
 test('a drag on the text scrolls it in Read mode', async ({ app, page }) => {
-  await startLiningLongScene(app);
+  await startLining(app);
   await app.press('production:modes.read', 'radio');
   const start = await getCenter(page.getByText('Beat number 9.').last());
 
@@ -124,18 +124,18 @@ test('a drag on the text scrolls it in Read mode', async ({ app, page }) => {
 });
 
 test('a drag held at the edge scrolls to the end of a long scene', async ({ app, page }) => {
-  await startLiningLongScene(app);
+  await startLining(app, LONG_SCENE_BEAT_COUNT);
   const start = await getRowCenter(page, 'Beat number 2.');
 
   const liftFinger = await startTouchDrag(page, start, { y: 780 });
-  await expect(page.getByRole('button', { name: `Beat number ${BEAT_COUNT}.` })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Beat number 64.' })).toBeInViewport();
   await liftFinger();
 
-  await expect.poll(() => readLineEnds(page)).toEqual([['Beat number 2.', 'Beat number 90.']]);
+  await expect.poll(() => readLineEnds(page)).toEqual([['Beat number 2.', 'Beat number 64.']]);
 });
 
 test('the label of a selected line drags its start', async ({ app, page }) => {
-  await startLiningLongScene(app);
+  await startLining(app);
   await dragBetweenRows(page, 'Beat number 3.', 'Beat number 9.');
   const label = app.getControl('production:lining.openTakes', 'button', { code: '4' });
 
@@ -145,7 +145,7 @@ test('the label of a selected line drags its start', async ({ app, page }) => {
 });
 
 test('the knob of a selected line drags its end', async ({ app, page }) => {
-  await startLiningLongScene(app);
+  await startLining(app);
   await dragBetweenRows(page, 'Beat number 3.', 'Beat number 9.');
   const line = await app
     .getControl('production:lining.edit', 'button', { code: '4' })
@@ -158,7 +158,7 @@ test('the knob of a selected line drags its end', async ({ app, page }) => {
 });
 
 test('a mouse drag draws one line and leaves it selected', async ({ app, page }) => {
-  await startLiningLongScene(app);
+  await startLining(app);
   const start = await getRowCenter(page, 'Beat number 3.');
   const end = await getRowCenter(page, 'Beat number 9.');
 
