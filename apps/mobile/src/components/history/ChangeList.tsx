@@ -7,9 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { DiffText } from '../script/DiffText';
 import { ElementLocation } from '../script/ElementLocation';
 import { AppText } from '../ui/AppText';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { GroupedList } from '../ui/GroupedList';
+import { listRemovedSceneChanges } from './removedScene';
 
 const KIND_COLORS = {
   added: 'successText',
@@ -20,16 +21,16 @@ const KIND_COLORS = {
 
 interface ChangeListProps {
   changes: readonly ElementChange[];
-  onRevert: (change: ElementChange) => void;
+  onRevert: (changes: ElementChange[]) => void;
 }
 
-function ChangeRow({
-  change,
-  onRevert,
-}: {
+interface ChangeRowProps extends Pick<ChangeListProps, 'onRevert'> {
   change: ElementChange;
-  onRevert: () => void;
-}): ReactElement {
+  /** The changes of the removed scene that `change` starts, if it starts one. */
+  sceneChanges: ElementChange[];
+}
+
+function ChangeRow({ change, sceneChanges, onRevert }: ChangeRowProps): ReactElement {
   const { t } = useTranslation('history');
   const { kind, element, newIndex, segments } = change;
   const isFormatOnly =
@@ -52,13 +53,27 @@ function ChangeRow({
           />
         </View>
         {kind !== 'moved' && (
-          <Chip icon="arrow-undo-outline" label={t('preview.revert')} onPress={onRevert} />
+          <Chip
+            icon="arrow-undo-outline"
+            label={t('preview.revert')}
+            onPress={() => onRevert([change])}
+          />
         )}
       </View>
       {segments.length > 0 ? (
         <DiffText segments={displayedSegments} lang={element.lang} />
       ) : (
         <AppText color="tertiaryText">{t('preview.emptyLine')}</AppText>
+      )}
+      {sceneChanges.length > 1 && (
+        <ChipGroup>
+          <Chip
+            tone="accent"
+            icon="arrow-undo-outline"
+            label={t('preview.revertScene')}
+            onPress={() => onRevert(sceneChanges)}
+          />
+        </ChipGroup>
       )}
     </View>
   );
@@ -85,7 +100,13 @@ export function ChangeList({ changes, onRevert }: ChangeListProps): ReactElement
           {t('preview.legend')}
         </AppText>
       }
-      renderRow={change => <ChangeRow change={change} onRevert={() => onRevert(change)} />}
+      renderRow={(change, index) => (
+        <ChangeRow
+          change={change}
+          sceneChanges={listRemovedSceneChanges(changes, index)}
+          onRevert={onRevert}
+        />
+      )}
     />
   );
 }

@@ -67,7 +67,7 @@ export function CheckpointPreviewScreen({
       footer={<Button label={t('restore.action')} onPress={preview.requestRestore} />}
     >
       {tab === 'changes' ? (
-        <ChangeList changes={preview.changes} onRevert={preview.revertChange} />
+        <ChangeList changes={preview.changes} onRevert={preview.revertChanges} />
       ) : (
         <CheckpointScript elements={preview.elements} />
       )}

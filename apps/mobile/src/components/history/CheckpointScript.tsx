@@ -2,9 +2,10 @@ import { RADII, SPACING } from '@fanoos/design-tokens';
 import { listScenes, type ScriptElement } from '@fanoos/screenplay';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { selectDocument } from '../../stores/openScript/openScriptSelectors';
 import { createStyleHook } from '../../theme/theme';
 import { ElementFrame } from '../script/ElementFrame';
@@ -15,7 +16,7 @@ import { useScriptGeometry } from '../script/useScriptGeometry';
 export function CheckpointScript({ elements }: { elements: ScriptElement[] }): ReactElement {
   const styles = useStyles();
   const document = useAppSelector(selectDocument);
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [width, setWidth] = useState(useContentWidth());
   const geometry = useScriptGeometry(width);
   const sceneNumbers = useMemo(
     () => new Map(listScenes({ ...document, elements }).map(scene => [scene.id, scene.number])),
@@ -46,6 +47,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   page: {
     flex: 1,
     overflow: 'hidden',
+    marginHorizontal: SPACING.lg,
     borderRadius: RADII.row,
     backgroundColor: colors.pageBackground,
   },

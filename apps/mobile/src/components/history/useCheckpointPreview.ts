@@ -26,7 +26,8 @@ interface CheckpointPreview {
   changes: ElementChange[];
   isRestoring: boolean;
   loadElements: () => void;
-  revertChange: (change: ElementChange) => void;
+  /** Reverts `revertedChanges` as one undo step. */
+  revertChanges: (revertedChanges: ElementChange[]) => void;
   /** Asks for confirmation, restores, and returns to the editor. */
   requestRestore: () => Promise<void>;
 }
@@ -59,10 +60,16 @@ export function useCheckpointPreview(checkpoint: Checkpoint): CheckpointPreview 
 
   useEffect(loadElements, [loadElements]);
 
-  const revertChange = (change: ElementChange): void => {
+  const revertChanges = (revertedChanges: ElementChange[]): void => {
     if (!elements) return;
     const wasReverted = dispatch(
-      editDocument(document => revertElement(document, elements, change.element.id)),
+      editDocument((document, caret) => {
+        let result = { document, caret };
+        for (const { element } of revertedChanges) {
+          result = revertElement(result.document, elements, element.id);
+        }
+        return result;
+      }),
     );
     if (wasReverted) dispatch(showUndoToast(t('preview.reverted')));
   };
@@ -85,5 +92,5 @@ export function useCheckpointPreview(checkpoint: Checkpoint): CheckpointPreview 
     setIsRestoring(false);
   };
 
-  return { elements, failure, changes, isRestoring, loadElements, revertChange, requestRestore };
+  return { elements, failure, changes, isRestoring, loadElements, revertChanges, requestRestore };
 }

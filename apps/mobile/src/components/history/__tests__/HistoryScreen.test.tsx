@@ -1,6 +1,9 @@
+import { lockSceneNumbers } from '@fanoos/screenplay';
 import { buildAction, buildDocument, buildHeading } from '@fanoos/screenplay/test-utils';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { selectDocument, selectScenes } from '../../../stores/openScript/openScriptSelectors';
+import { deleteScene } from '../../../stores/scenes/sceneThunks';
 import { getElementPairs } from '../../../test-utils/elementQueries';
 import { pasteText, tapText } from '../../../test-utils/fakeKeyboard';
 import {
@@ -137,6 +140,33 @@ describe('the preview after a rewrite', () => {
     expect(listActionTexts(store)).toEqual(['He runs home.', 'Rain.']);
     expect(screen.getByRole('button', { name: 'Tools' })).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['unlocked', unchanged => unchanged],
+  ['locked', lockSceneNumbers],
+])('takes back one of two deleted scenes with %s numbers', async (_numbering, applyNumbering) => {
+  const secondScene = [buildHeading({ text: 'EXT. ROOF' }), buildAction({ text: 'Wind.' })];
+  const { store } = await renderEditor(
+    applyNumbering(buildDocument([buildAction(), ...document.elements, ...secondScene])),
+  );
+  await createCheckpoint('First draft');
+  act(() => {
+    store.dispatch(deleteScene(selectScenes(store.getState())[1]));
+    store.dispatch(deleteScene(selectScenes(store.getState())[0]));
+  });
+  await press('First draft');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Take back the whole scene' })[0]);
+  await advanceTime();
+
+  const elements = selectDocument(store.getState()).elements.filter(({ isOmitted }) => !isOmitted);
+  expect(elements.map(({ text }) => text)).toEqual([
+    'He runs.',
+    'INT. KITCHEN - NIGHT',
+    'He runs home.',
+    'Rain.',
+  ]);
 });
 
 describe('revisions', () => {
