@@ -13,11 +13,11 @@ const REVISION_NAMES: Record<Language, { template: string; colors: string }> = {
   },
   ru: {
     template: '% редакция',
-    colors: 'Белая Синяя Розовая Жёлтая Зелёная Золотистая Бежевая Лососёвая Вишнёвая',
+    colors: 'Белая Голубая Розовая Жёлтая Зелёная Золотистая Бежевая Лососевая Вишнёвая',
   },
   es: {
     template: 'Revisión %',
-    colors: 'blanca azul rosa amarilla verde dorada beige salmón cereza',
+    colors: 'blanca azul rosa amarilla verde dorada beis salmón cereza',
   },
   fr: {
     template: 'Révision %',
