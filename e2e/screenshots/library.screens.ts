@@ -44,6 +44,20 @@ test('loading and failed Library', async ({ app, page, captureScreen }) => {
   await captureScreen('library-loading');
 });
 
+test('Library with a long title and its notices', async ({ app, page, captureScreen }) => {
+  const title = 'The Lighthouse Keeper’s Daughter and the Last Ferry Across the Estuary';
+  await app.addSample();
+  await page.evaluate(text => fanoosDev.addFountainScript(`Title: ${text}\n\nRain.`), title);
+  await page.evaluate(async () => {
+    const { files, storage, createId } = fanoosDev.services;
+    await storage.multiRemove(await storage.getAllKeys());
+    await files.writeText(`recovery/${createId()}.1.1.lantern`, '{');
+    fanoosDev.reloadLibrary();
+  });
+  await app.getControl('actions.acknowledge').waitFor();
+  await captureScreen('library-notices');
+});
+
 test('import', async ({ app, captureScreen }) => {
   await app.importFile('Draft.fdx', '<FinalDraft><Content>');
   await captureScreen('import-failed');

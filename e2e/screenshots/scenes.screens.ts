@@ -46,6 +46,10 @@ test('script without scenes', async ({ app, page, captureScreen }) => {
   await app.press('actions.back');
   await app.openTool('scenes:rename.action');
   await captureScreen('characters-empty');
+
+  await app.press('actions.back');
+  await app.openTool('statistics:title');
+  await captureScreen('statistics-empty');
 });
 
 test('scene panel', async ({ app, page, captureScreen }) => {
@@ -64,6 +68,15 @@ test('scene panel', async ({ app, page, captureScreen }) => {
   await app.press('scenes:photos.add');
   await app.press('scenes:photos.camera');
   await captureScreen('scene-photo-denied');
+
+  await app.press('actions.cancel');
+  await app.press('actions.back');
+  await page.evaluate(() => void (fanoosDev.services.photoFiles.getUri = async () => null));
+  await app.setStorageFault('full');
+  await app.openTool('scenes:panel.title');
+  await app.getControl('scenes:panel.notes', 'textbox').clear();
+  await app.getControl('actions.retry').waitFor();
+  await captureScreen('scene-panel-failed');
 });
 
 test('locked numbers and unattached data', async ({ app, page, captureScreen }) => {
@@ -83,6 +96,11 @@ test('locked numbers and unattached data', async ({ app, page, captureScreen }) 
   await app.press('actions.cancel');
   await app.press('scenes:unattached.view');
   await captureScreen('scenes-unattached');
+
+  await app.press('scenes:unattached.move');
+  await captureScreen('scenes-unattached-move');
+  await page.getByRole('button', { name: `${app.t('sceneNumber', { number: 2 })}:` }).click();
+  await captureScreen('scenes-unattached-empty');
 });
 
 test('character rename', async ({ app, page, captureScreen }) => {

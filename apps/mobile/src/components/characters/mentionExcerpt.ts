@@ -13,10 +13,10 @@ export function createMentionExcerpt(text: string, start: number, end: number): 
   let leadingText = text.slice(0, start);
   let trailingText = text.slice(end);
   if (leadingText.length > CONTEXT_LENGTH) {
-    leadingText = ELLIPSIS + leadingText.slice(-CONTEXT_LENGTH).replace(/^\S*\s/, '');
+    leadingText = ELLIPSIS + leadingText.slice(-CONTEXT_LENGTH).replace(/^\S*\s+/, '');
   }
   if (trailingText.length > CONTEXT_LENGTH) {
-    trailingText = trailingText.slice(0, CONTEXT_LENGTH).replace(/\s\S*$/, '') + ELLIPSIS;
+    trailingText = trailingText.slice(0, CONTEXT_LENGTH).replace(/[.,]?\s+\S*$/, '') + ELLIPSIS;
   }
   return {
     text: leadingText + text.slice(start, end) + trailingText,

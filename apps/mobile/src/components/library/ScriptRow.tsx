@@ -48,6 +48,7 @@ export function ScriptRow({
         aria-label={title}
         accessibilityHint={`${details} · ${size} ${revisionName}`}
         borderRadius={RADII.row}
+        style={styles.root}
         faceStyle={styles.face}
         onPress={onOpen}
         onLongPress={onShowMenu}
@@ -84,6 +85,7 @@ export function ScriptRow({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  root: { flexGrow: 1 },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -29,9 +29,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 
   // Swipeable reads I18nManager, not the layout direction, so it is laid out left to right.
   return (
-    <View style={UNMIRRORED}>
+    <View style={[styles.fill, UNMIRRORED]}>
       <ReanimatedSwipeable
         ref={swipeableRef}
+        containerStyle={styles.fill}
+        childrenContainerStyle={styles.fill}
         overshootLeft={false}
         overshootRight={false}
         renderLeftActions={direction === 'rtl' ? renderAction : undefined}
@@ -41,13 +43,15 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
           onDelete();
         }}
       >
-        <View style={{ direction }}>{children}</View>
+        <View style={[styles.fill, { direction }]}>{children}</View>
       </ReanimatedSwipeable>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  // Rows that stand side by side share one height.
+  fill: { flexGrow: 1 },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { DURATIONS, RADII, SIZES, SPACING } from '@fanoos/design-tokens';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { createStyleHook } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
+import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
 const ANIMATION = { duration: DURATIONS.entrance };
@@ -28,6 +30,7 @@ function SheetHandle(): ReactElement {
 /** A bottom sheet on a phone and a centred dialog on a tablet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, isBackdropClear, children }: SheetProps): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
 
@@ -40,7 +43,21 @@ export function Sheet({ title, onClose, isBackdropClear, children }: SheetProps)
   if (isTablet) {
     return (
       <Dialog onDismiss={onClose} isBackdropClear={isBackdropClear}>
-        {heading}
+        {heading && (
+          <View style={styles.dialogHeader}>
+            {heading}
+            {/* Screen readers have the backdrop's button. */}
+            <View aria-hidden style={styles.closeButton}>
+              <IconButton
+                isPlain
+                icon="close"
+                color="secondaryText"
+                label={t('actions.dismiss')}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        )}
         {children}
       </Dialog>
     );
@@ -92,5 +109,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.outline,
   },
+  dialogHeader: {
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    marginVertical: -6,
+    marginEnd: -SPACING.md,
+    paddingEnd: SIZES.touchTarget,
+  },
+  closeButton: { position: 'absolute', top: 0, end: 0 },
   content: { gap: SPACING.lg },
 }));

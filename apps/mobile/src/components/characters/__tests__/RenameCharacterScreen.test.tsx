@@ -74,3 +74,9 @@ it('shortens a long line to whole words around the mention', () => {
     end: 40,
   });
 });
+
+it('puts no full stop or space before the ellipsis', () => {
+  const excerpt = createMentionExcerpt(`Will waits.  ${'x'.repeat(40)}`, 0, 4);
+
+  expect(excerpt.text).toBe('Will waits…');
+});
