@@ -53,7 +53,7 @@ interface ScriptFace {
   fontStyle?: 'italic';
 }
 
-export interface ScriptFont extends ScriptFace {
+interface ScriptFont extends ScriptFace {
   fontSize: number;
   lineHeight: number;
 }

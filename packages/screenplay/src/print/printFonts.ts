@@ -30,7 +30,7 @@ export type PrintFontName = (typeof PRINT_FONTS)[number]['name'];
 export type LoadPrintFont = (fontName: PrintFontName) => Promise<string>;
 
 /** A piece of text that a document prints. */
-export interface PrintedText {
+interface PrintedText {
   text: string;
   language: Language;
   bold?: boolean;

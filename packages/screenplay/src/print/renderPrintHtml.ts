@@ -15,7 +15,7 @@ export interface PrintDocument {
   fontNames: PrintFontName[];
 }
 
-export interface PrintOptions {
+interface PrintOptions {
   hasWatermark: boolean;
   loadFont: LoadPrintFont;
 }

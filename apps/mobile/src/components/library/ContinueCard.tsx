@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { useInterfaceLanguage } from '../../hooks/useInterfaceLanguage';
 import type { ScriptSummary } from '../../services/scripts/scriptSummary';
 import { getContinueCaption } from '../../services/widget/widgetContent';
-import { createStyleHook } from '../../theme/theme';
+import { createStyleHook, useTheme } from '../../theme/theme';
+import type { TextAlign } from '../script/scriptGeometry';
 import { QUOTE_SCALE, ScriptQuote } from '../script/ScriptQuote';
 import { ScriptText } from '../script/ScriptText';
 import { AppText } from '../ui/AppText';
@@ -30,7 +31,9 @@ export function ContinueCard({ summary, isWide, onPress }: ContinueCardProps): R
   const { t } = useTranslation('library');
   const { title, scene, excerpt } = summary;
   const caption = getContinueCaption(summary, useInterfaceLanguage());
-  const textProps = isWide ? PAGE_TEXT_PROPS : QUOTE_TEXT_PROPS;
+  // A quote stays beside its bar, whatever the script's direction.
+  const textAlign: TextAlign = useTheme().direction === 'rtl' ? 'right' : 'left';
+  const textProps = isWide ? PAGE_TEXT_PROPS : { ...QUOTE_TEXT_PROPS, textAlign };
 
   const lines = (scene ?? excerpt) && (
     <>

@@ -1,4 +1,5 @@
-import { LANGUAGES } from '@fanoos/screenplay';
+import { LANGUAGES, layoutPrintPages, REVISION_COLORS } from '@fanoos/screenplay';
+import { buildAction, buildDocument } from '@fanoos/screenplay/test-utils';
 
 import { resources } from '../resources';
 
@@ -11,6 +12,12 @@ function flattenStrings(node, path = '') {
 
 function listPlaceholders(text) {
   return [...new Set(text.match(/\{\{\w+/g))].sort();
+}
+
+function getRevisionHeader(language, color) {
+  const revisions = [{ id: color, color, label: '', date: '2027-01-08' }];
+  const document = buildDocument([buildAction()], { language, revisions, currentRevision: color });
+  return layoutPrintPages(document)[0][0].runs[0].text;
 }
 
 const englishStrings = new Map(flattenStrings(resources.en));
@@ -34,6 +41,15 @@ describe.each(LANGUAGES)('the %s strings', language => {
       const impliedCount = /_(zero|one|two)$/.test(key) ? '{{count}}' : '';
       const expected = listPlaceholders(englishText + impliedCount);
       return listPlaceholders(text + impliedCount).join() !== expected.join();
+    });
+
+    expect(mismatches).toEqual([]);
+  });
+
+  it('name each revision colour as the page header does', () => {
+    const mismatches = REVISION_COLORS.filter(color => {
+      const name = resources[language].common.revisionColors[color];
+      return !getRevisionHeader(language, color).toLowerCase().includes(name.toLowerCase());
     });
 
     expect(mismatches).toEqual([]);

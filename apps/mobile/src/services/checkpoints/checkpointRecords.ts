@@ -17,7 +17,7 @@ const checkpointSummarySchema = z.object({
 
 export type CheckpointSummary = z.infer<typeof checkpointSummarySchema>;
 
-export interface CheckpointReference {
+interface CheckpointReference {
   scriptId: string;
   /** A sequence number, so that the order does not depend on the device's clock. */
   id: number;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { PhotoFileService } from './photoFiles';
 
-export interface PhotoReference {
+interface PhotoReference {
   scriptId: string;
   photoId: string;
 }
