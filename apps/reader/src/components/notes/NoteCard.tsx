@@ -18,7 +18,7 @@ export function NoteCard({ quote, body, status, actions }: NoteCardProps): React
       </p>
       <footer>
         <span className="metadata">{status}</span>
-        {actions}
+        {actions && <div className="note-actions">{actions}</div>}
       </footer>
     </div>
   );

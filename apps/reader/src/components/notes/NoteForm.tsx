@@ -84,7 +84,7 @@ export function NoteForm({ elementId, lineText, language, onClose }: NoteFormPro
             {length} / {MAX_PASSAGE_LENGTH}
           </bdi>
         </span>
-        <div className="note-form-buttons">
+        <div className="note-actions">
           <Button variant="text" onClick={onClose}>
             {t('notes.cancel')}
           </Button>

@@ -44,13 +44,13 @@
   box-shadow: 0 4px var(--neutralEdge);
 }
 
-.note-form-buttons {
+.note-actions {
   display: flex;
   align-items: center;
   gap: var(--space-xs);
 }
 
-.note-form-buttons .button-primary {
+.note-actions .button-primary {
   padding-inline: var(--space-lg);
 }
 
@@ -87,6 +87,11 @@
 .detached-notes h2 {
   padding: var(--space-xl) var(--space-lg) 0;
   font: var(--font-rowTitle);
+}
+
+/* The quote is all that is left of the line. */
+.detached-notes .note-quote p {
+  white-space: pre-wrap;
 }
 
 /* Floats put each line's notes beside it, outside the sheet, and stack them where they collide. */

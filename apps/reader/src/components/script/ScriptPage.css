@@ -31,7 +31,8 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin-bottom: var(--space-md);
+  margin: 0 var(--space-lg) var(--space-md);
+  padding-block: var(--space-xs);
   padding-inline-start: var(--space-lg);
   border-radius: var(--radius-input);
   background: var(--errorTint);
@@ -68,6 +69,10 @@
 
   .script-hint .script-details {
     display: none;
+  }
+
+  .script-banner {
+    margin-inline: 0;
   }
 
   .script-sheet {
