@@ -1,4 +1,4 @@
-import { inferElementLanguage } from '@fanoos/screenplay';
+import { getDirection, inferElementLanguage } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { formatEmail } from '../../stores/account/emailAddress';
 import { selectElement, selectScript } from '../../stores/openScript/openScriptSelectors';
 import { selectNoteReaderEmail } from '../../stores/review/noteSelectors';
 import type { Note } from '../../stores/review/reviewRecords';
+import { useTheme } from '../../theme/theme';
 import { QUOTE_SCALE, ScriptQuote } from '../script/ScriptQuote';
 import { ScriptText } from '../script/ScriptText';
 import { AppText } from '../ui/AppText';
@@ -24,11 +25,13 @@ interface NoteContentProps {
 /** A note's quote, body and author. A detached note's quote is its only context, so it is whole. */
 export function NoteContent({ note, isCompact }: NoteContentProps): ReactElement {
   const { t } = useTranslation('review');
+  const { direction } = useTheme();
   const now = useNow();
   const readerEmail = useAppSelector(state => selectNoteReaderEmail(state, note));
   const elementLanguage = useAppSelector(state => selectElement(state, note.elementId)?.lang);
   const scriptLanguage = useAppSelector(state => selectScript(state).language);
   const isDetached = elementLanguage === undefined;
+  const bodyDirection = getDirection(inferElementLanguage(note.body, scriptLanguage));
 
   return (
     <>
@@ -43,7 +46,7 @@ export function NoteContent({ note, isCompact }: NoteContentProps): ReactElement
           />
         </ScriptQuote>
       )}
-      <AppText variant="lead" selectable>
+      <AppText variant="lead" align={bodyDirection === direction ? 'start' : 'end'} selectable>
         {note.body}
       </AppText>
       <AppText variant="caption" color="secondaryText">

@@ -84,7 +84,12 @@ export function NoteSheet({ onClose }: { onClose: () => void }): ReactElement | 
             </>
           )}
         </View>
-        <ScrollView key={note.id} persistentScrollbar contentContainerStyle={styles.note}>
+        <ScrollView
+          key={note.id}
+          persistentScrollbar
+          style={styles.scrollView}
+          contentContainerStyle={styles.note}
+        >
           <NoteContent note={note} isCompact={isCompact} />
         </ScrollView>
         {!isCompact && (
@@ -100,6 +105,8 @@ export function NoteSheet({ onClose }: { onClose: () => void }): ReactElement | 
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm },
+  // Yoga would otherwise stretch a short note to maxHeight.
+  scrollView: { flexGrow: 0 },
   note: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   caption: { flex: 1 },

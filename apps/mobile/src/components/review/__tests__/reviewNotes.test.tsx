@@ -99,6 +99,15 @@ it('opens a listed note in the script', async () => {
   expect(screen.getByText('Note 1 of 1 · Scene 1')).toBeOnTheScreen();
 });
 
+it('aligns an Arabic note to the right under an English interface', async () => {
+  const { services } = await renderEditorWithInvite();
+  await addReaderNote(services, 'line-2', 'لماذا المطر؟');
+
+  await press('1 note');
+
+  expect(screen.getByText('لماذا المطر؟')).toHaveStyle({ textAlign: 'right' });
+});
+
 it('shows notes offline after a restart', async () => {
   const { services } = await renderEditorWithNotes();
   await advanceTime(1_000);
