@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { usePaneWidth } from '../../../hooks/usePosture';
-import { selectDailyLog, selectShootDate } from '../../../stores/production/deskSelectors';
+import { selectShootDate } from '../../../stores/production/deskSelectors';
 import { SaveFailureBanner } from '../../ui/SaveFailureBanner';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -22,17 +22,16 @@ export function DailyLogScreen(): ReactElement {
   const { t } = useTranslation('production');
   const [date, setDate] = useState(useAppSelector(selectShootDate));
   const [tab, setTab] = useState<'takes' | 'summary'>('takes');
-  const log = useAppSelector(state => selectDailyLog(state, date));
   const hasTwoColumns = usePaneWidth() >= MIN_TWO_COLUMN_WIDTH;
-  // The dates and the summary mount one frame after the takes, so that the screen opens sooner.
-  const isFullyMounted = useDeferredValue(true, false);
+  // The dates and the summary follow the takes by one frame, so that the takes show sooner.
+  const summaryDate = useDeferredValue<string | null>(date, null);
 
   return (
     <Screen isWide layout="fixed" header={<ScreenHeader title={t('log.title')} />}>
       <View style={styles.controls}>
         <SaveFailureBanner />
         <View style={styles.dates}>
-          {isFullyMounted && <LogDatePicker date={date} onChange={setDate} />}
+          {summaryDate && <LogDatePicker date={date} onChange={setDate} />}
         </View>
         {!hasTwoColumns && (
           <SegmentedControl
@@ -49,12 +48,12 @@ export function DailyLogScreen(): ReactElement {
       <View style={styles.columns}>
         {(hasTwoColumns || tab === 'takes') && (
           <View style={styles.fill}>
-            <LogEntries log={log} />
+            <LogEntries date={date} />
           </View>
         )}
         {(hasTwoColumns || tab === 'summary') && (
           <View style={hasTwoColumns ? styles.sideColumn : styles.fill}>
-            {isFullyMounted && <DaySummary log={log} />}
+            {summaryDate && <DaySummary date={summaryDate} />}
           </View>
         )}
       </View>

@@ -1,10 +1,11 @@
 import { SPACING } from '@fanoos/design-tokens';
-import { formatEighths, isolateText, type DailyLog, type DailyLogTotals } from '@fanoos/screenplay';
-import type { ReactElement } from 'react';
+import { formatEighths, isolateText, type DailyLogTotals } from '@fanoos/screenplay';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { selectDailyLog } from '../../../stores/production/deskSelectors';
 import { changeEditorNotes } from '../../../stores/production/deskThunks';
 import { useTheme } from '../../../theme/theme';
 import { AppText } from '../../ui/AppText';
@@ -47,9 +48,10 @@ function TotalsCard({ totals }: { totals: DailyLogTotals }): ReactElement {
   );
 }
 
-export function DaySummary({ log }: { log: DailyLog }): ReactElement {
+export const DaySummary = memo(function DaySummary({ date }: { date: string }): ReactElement {
   const { t } = useTranslation('production');
   const dispatch = useAppDispatch();
+  const log = useAppSelector(state => selectDailyLog(state, date));
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <TotalsCard totals={log.totals} />
@@ -58,12 +60,12 @@ export function DaySummary({ log }: { log: DailyLog }): ReactElement {
         label={t('log.editorNotes')}
         placeholder={t('log.editorNotesPlaceholder')}
         value={log.editorNotes}
-        onChangeText={text => dispatch(changeEditorNotes(log.date, text))}
+        onChangeText={text => dispatch(changeEditorNotes(date, text))}
       />
       <ReportList log={log} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },

@@ -1,5 +1,5 @@
 import { SPACING } from '@fanoos/design-tokens';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,19 @@ import {
 import { Chip } from '../../ui/Chip';
 import type { ShootCalendarProps } from '../shootDay/ShootCalendar';
 import { ShootCalendarSheet } from '../shootDay/ShootCalendarSheet';
+
+interface DateChipProps extends ShootCalendarProps {
+  label: string;
+  isSelected: boolean;
+}
+
+const DateChip = memo(function DateChip({
+  date,
+  onChange,
+  ...chipProps
+}: DateChipProps): ReactElement {
+  return <Chip {...chipProps} role="radio" onPress={() => onChange(date)} />;
+});
 
 /** The shoot dates, latest first, after a calendar that offers any date. */
 export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElement {
@@ -44,11 +57,11 @@ export function LogDatePicker({ date, onChange }: ShootCalendarProps): ReactElem
         windowSize={3}
         contentContainerStyle={styles.row}
         renderItem={({ item: listedDate }) => (
-          <Chip
-            role="radio"
+          <DateChip
+            date={listedDate}
             label={describeDate(listedDate)}
             isSelected={listedDate === date}
-            onPress={() => onChange(listedDate)}
+            onChange={onChange}
           />
         )}
       />

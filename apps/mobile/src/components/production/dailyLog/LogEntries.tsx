@@ -5,9 +5,10 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { formatFullDate, joinDetails } from '../../../i18n/productionLabels';
 import { getRevisionName } from '../../../i18n/revisionName';
+import { selectDailyLog } from '../../../stores/production/deskSelectors';
 import { openTake } from '../../../stores/production/shotThunks';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
@@ -34,10 +35,11 @@ function listLogEntries(log: DailyLog): LogEntry[] {
 }
 
 /** The day's scenes, shots and takes in shooting order. A tap on a take edits it on the desk. */
-export function LogEntries({ log }: { log: DailyLog }): ReactElement {
+export function LogEntries({ date }: { date: string }): ReactElement {
   const { t } = useTranslation('production');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const log = useAppSelector(state => selectDailyLog(state, date));
 
   const editTake = useCallback(
     (shot: DailyLogShot, takeId: string) => {
