@@ -14,7 +14,7 @@ interface FormCardProps {
   children: ReactNode;
 }
 
-/** A form inside a tab. It is as tall as its fields, and shrinks when the keyboard needs the room. */
+/** A form inside a tab. It is as tall as its fields, and shrinks while the keyboard is open. */
 export function FormCard({ title, commands, footer, children }: FormCardProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const fieldsRef = useRef<View>(null);

@@ -14,7 +14,7 @@ import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
 const TILE_WIDTH = 48;
-/** Room for five tiles, until the strip is measured. */
+/** Fits five tiles. Used until the strip is measured. */
 const ESTIMATED_WIDTH = 340;
 
 function listNearbyScenes(scenes: SceneEntry[], scene: SceneEntry, count: number): SceneEntry[] {

@@ -15,7 +15,7 @@ const deskSessionSchema = z.object({
   takeDrafts: z.record(z.string(), takeDraftSchema.partial()),
 });
 
-/** Where the work on one script's desk stands. It stays on this device. */
+/** The resumable state of one script's desk. It stays on this device. */
 export type DeskSession = z.infer<typeof deskSessionSchema>;
 
 const initialState: DeskSession[] = [];

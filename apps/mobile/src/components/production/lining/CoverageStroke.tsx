@@ -37,7 +37,7 @@ function Stretch({ stretch, color }: { stretch: CoverageStretch; color: string }
   );
 }
 
-/** The ink of a coverage line, down to its crossbar. Its lane centres it. */
+/** The stroke of a coverage line, down to its crossbar. Its lane centres it. */
 export function CoverageStroke({ line, extents }: CoverageStrokeProps): ReactElement {
   return (
     <View style={[styles.stroke, { top: extents[0]?.top }]}>

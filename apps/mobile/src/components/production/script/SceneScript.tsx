@@ -20,7 +20,7 @@ import { useScriptScroll } from './useScriptScroll';
 
 /** A very long scene mounts this many more rows each time that its end comes near. */
 const ROW_BATCH_SIZE = 60;
-/** Leaves room for the label and the handle of a line that starts at the heading. */
+/** Fits the label and the handle of a line that starts at the heading. */
 const TOP_PADDING = 28;
 const MIN_FULL_COLUMN_WIDTH = 340;
 const NARROW_COLUMN_SCALE = 0.87;

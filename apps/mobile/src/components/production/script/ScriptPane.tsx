@@ -26,7 +26,7 @@ const ESTIMATED_WIDTH = 600;
 
 interface ScriptPaneProps {
   scene: SceneEntry;
-  /** Whether the pane can take the room of the tabs. */
+  /** Whether the pane can take the width of the tabs. */
   isExpandable: boolean;
 }
 
