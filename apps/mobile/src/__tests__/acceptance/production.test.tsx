@@ -1,7 +1,13 @@
 import { parseLantern } from '@fanoos/screenplay';
-import { buildShot, buildTake } from '@fanoos/screenplay/test-utils';
-import { screen } from '@testing-library/react-native';
+import {
+  buildBreakdownItem,
+  buildCoverageLine,
+  buildShot,
+  buildTake,
+} from '@fanoos/screenplay/test-utils';
+import { act, screen } from '@testing-library/react-native';
 
+import { settingsChanged } from '../../stores/settings/settingsSlice';
 import {
   DESK_SCRIPT,
   logTake,
@@ -9,7 +15,30 @@ import {
   renderTakeLogger,
   restartDesk,
 } from '../../test-utils/deskSteps';
-import { fillField, openTool, press, renderEditor } from '../../test-utils/renderApp';
+import { advanceTime, fillField, openTool, press, renderEditor } from '../../test-utils/renderApp';
+
+const TWO_DAYS = {
+  shots: [buildShot({ preferredTakeId: 'pickup' })],
+  takes: [
+    buildTake({ shootDate: '2027-01-07', comment: 'First night' }),
+    buildTake({
+      id: 'pickup',
+      number: 2,
+      comment: 'Pickup',
+      tcIn: '10:00:00:00',
+      tcOut: '10:00:30:27',
+    }),
+    buildTake({ number: 3 }),
+  ],
+  coverageLines: [buildCoverageLine({ elementIds: ['action'] })],
+  breakdownItems: [buildBreakdownItem()],
+};
+
+async function renderDailyLog() {
+  const app = await renderDesk(TWO_DAYS);
+  await press('Daily Log');
+  return app;
+}
 
 async function requestDailyLogPdf() {
   const app = await renderDesk({
@@ -102,5 +131,88 @@ describe('the Daily Editor’s Log PDF', () => {
     ]);
     expect(services.printing.jobs[0].html).toContain('Boat horn');
     expect(services.printing.jobs[0].html).not.toContain('watermark');
+  });
+});
+
+describe('the Daily Log', () => {
+  it('opens on the current day, with its preferred take marked', async () => {
+    await renderDailyLog();
+
+    expect(screen.getByLabelText('Takes: 2')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText('Preferred')).toHaveLength(1);
+  });
+
+  it('shows each take of a picked-up shot on its own day', async () => {
+    await renderDailyLog();
+
+    await press('Jan 7', 'radio');
+
+    expect(screen.getByText('First night')).toBeOnTheScreen();
+    expect(screen.queryByText('Pickup')).toBeNull();
+  });
+
+  it('opens a tapped take for correction in its own scene', async () => {
+    const takes = [buildTake({ comment: 'Boat horn' })];
+    await renderDesk({ shots: [buildShot({ sceneId: 'scene-2' })], takes });
+    await press('Daily Log');
+
+    await press(/Boat horn/);
+
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Boat horn');
+  });
+
+  it('opens any date from the calendar', async () => {
+    await renderDailyLog();
+
+    await press('Pick a date');
+    await press('Next month');
+    await press('February 20, 2027', 'radio');
+
+    expect(screen.getByText('Nothing logged on this day')).toBeOnTheScreen();
+  });
+
+  it('keeps the notes to the editor with the day shown', async () => {
+    const { getData } = await renderDailyLog();
+    await press('Jan 7', 'radio');
+
+    await fillField('Notes to the editor', 'Wild track on S006');
+
+    expect(getData().shootDays).toMatchObject([
+      { date: '2027-01-07', editorNotes: 'Wild track on S006' },
+    ]);
+  });
+});
+
+describe('reports', () => {
+  it.each([
+    ['Lined script PDF', 'Lined script - The Last Ferry.pdf'],
+    ['Breakdown PDF', 'Breakdown - The Last Ferry.pdf'],
+    ['Avid ALE', '2027-01-08 The Last Ferry.ale'],
+    ['DaVinci Resolve CSV', '2027-01-08 The Last Ferry.csv'],
+  ])('delivers the %s once Pro is bought', async (report, name) => {
+    const { services } = await renderDailyLog();
+    await press(report);
+
+    await press(/^Buy/);
+
+    expect(services.sharing.sharedFiles).toMatchObject([{ name }]);
+  });
+
+  it('says how many takes the ALE leaves out', async () => {
+    await renderDailyLog();
+
+    expect(screen.getByText('Leaves out 1 take without timecode')).toBeOnTheScreen();
+  });
+
+  it('prints its labels in the interface language', async () => {
+    const { services, store } = await renderDailyLog();
+    await press('Daily Editor’s Log PDF');
+    await press(/^Buy/);
+    act(() => void store.dispatch(settingsChanged({ interfaceLanguage: 'ru' })));
+    await advanceTime();
+
+    await press('Монтажный лист (PDF)');
+
+    expect(services.printing.jobs[1].html).toContain('Комментарий');
   });
 });
