@@ -15,13 +15,10 @@ export interface TextFont {
 export interface FontMetrics extends TextFont {
   /** The advance in points of a character outside the proportional typefaces. */
   cellWidth: number;
-  /** The number of joining forms of each glyph, by glyph id; filled on first use. */
-  formCounts: Int8Array;
+  /** The joining type of each UTF-16 unit; filled on first use. */
+  joiningTypes: Uint8Array;
   /** `MAX_FORM_COUNT` advances in points for each glyph id. */
   advances: Float32Array;
-  /** By glyph id: 1 if the glyph can join the letter on that side, else 0. */
-  joinsPrevious: Uint8Array;
-  joinsNext: Uint8Array;
 }
 
 const ADVANCE_TABLES: Record<
@@ -36,11 +33,21 @@ const UNITS_PER_EM = 1000;
 const LIGATURE_ID_OFFSET = 0x10000;
 const ARABIC_BLOCK_END = 0x700;
 const GLYPH_COUNT = LIGATURE_ID_OFFSET + ARABIC_BLOCK_END;
-const UNMEASURED = -1;
+/** An id that no glyph has, so its advances stay 0. */
+const NO_GLYPH_ID = LIGATURE_ID_OFFSET;
+
 const LAM_CODE_UNIT = 0x644;
 const MAX_FORM_COUNT = 4;
 /** The distance in a table entry from a form to the same form joined to the next letter. */
 const JOINED_FORM_OFFSET = 2;
+
+/** Joining types. Bit 0 is set if a letter joins the previous one, and bit 1 if it joins the next. */
+const NON_JOINING = 0b00;
+const RIGHT_JOINING = 0b01;
+const DUAL_JOINING = 0b11;
+const TRANSPARENT = 4;
+const UNMEASURED = 8;
+
 const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
 /** East Asian characters. An emoji is as wide because it has two UTF-16 units. */
 const DOUBLE_WIDTH_PATTERN = /[\u2e80-\ud7ff\uff00-\uff60]/;
@@ -50,10 +57,8 @@ export function createFontMetrics({ typeface, weight }: TextFont, cellWidth: num
     typeface,
     weight,
     cellWidth,
-    formCounts: new Int8Array(GLYPH_COUNT).fill(UNMEASURED),
+    joiningTypes: new Uint8Array(LIGATURE_ID_OFFSET).fill(UNMEASURED),
     advances: new Float32Array(GLYPH_COUNT * MAX_FORM_COUNT),
-    joinsPrevious: new Uint8Array(GLYPH_COUNT),
-    joinsNext: new Uint8Array(GLYPH_COUNT),
   };
 }
 
@@ -79,16 +84,28 @@ function computeAdvances(character: string, metrics: FontMetrics): number[] {
   return findTableAdvances(character, metrics) ?? [cellCount * metrics.cellWidth];
 }
 
-function measureGlyph(glyphId: number, characters: string, metrics: FontMetrics): void {
-  const advances = computeAdvances(characters, metrics);
-  metrics.advances.set(advances, glyphId * MAX_FORM_COUNT);
-  metrics.formCounts[glyphId] = advances.length;
-  metrics.joinsPrevious[glyphId] = Number(advances.length > 1);
-  metrics.joinsNext[glyphId] = Number(advances.length === MAX_FORM_COUNT);
+function getJoiningType(formCount: number): number {
+  if (formCount === 0) return TRANSPARENT;
+  if (formCount === 1) return NON_JOINING;
+  return formCount === MAX_FORM_COUNT ? DUAL_JOINING : RIGHT_JOINING;
 }
 
 function isAlef(codeUnit: number): boolean {
   return codeUnit === 0x622 || codeUnit === 0x623 || codeUnit === 0x625 || codeUnit === 0x627;
+}
+
+function measureGlyphs(text: string, metrics: FontMetrics): void {
+  for (const character of text.split('')) {
+    const codeUnit = character.charCodeAt(0);
+    if (metrics.joiningTypes[codeUnit] !== UNMEASURED) continue;
+    const advances = computeAdvances(character, metrics);
+    metrics.advances.set(advances, codeUnit * MAX_FORM_COUNT);
+    metrics.joiningTypes[codeUnit] = getJoiningType(advances.length);
+
+    if (!isAlef(codeUnit)) continue;
+    const ligatureAdvances = computeAdvances(String.fromCharCode(LAM_CODE_UNIT, codeUnit), metrics);
+    metrics.advances.set(ligatureAdvances, (LIGATURE_ID_OFFSET + codeUnit) * MAX_FORM_COUNT);
+  }
 }
 
 /** `findMeasuredFitEnd` for any text: it applies joining forms and measures new glyphs. */
@@ -98,38 +115,42 @@ function findShapedFitEnd(
   width: number,
   metrics: FontMetrics,
 ): number {
-  const { advances, formCounts, joinsPrevious, joinsNext } = metrics;
+  const { advances, joiningTypes } = metrics;
+  const { length } = text;
   let usedWidth = 0;
-  // Joining flags are 0 or 1, because arithmetic on them is faster than unpredictable branches.
-  let canJoinPrevious = 0;
-  // How much the previous letter's advance changes if the current one joins it.
-  let joiningAdjustment = 0;
-  for (let offset = start; offset < text.length; offset += 1) {
-    const glyphStart = offset;
-    let glyphId = text.charCodeAt(offset);
-    if (
-      glyphId === LAM_CODE_UNIT &&
-      offset + 1 < text.length &&
-      isAlef(text.charCodeAt(offset + 1))
-    ) {
-      offset += 1;
-      glyphId = LIGATURE_ID_OFFSET + text.charCodeAt(offset);
-    }
-    if (formCounts[glyphId] === UNMEASURED) {
-      measureGlyph(glyphId, text.slice(glyphStart, offset + 1), metrics);
-    }
-    if (formCounts[glyphId] === 0) continue;
+  // A glyph's form depends on the next letter, so the glyph is added once that letter is read.
+  let glyphId = NO_GLYPH_ID;
+  let glyphStart = start;
+  // These flags are 0 or 1, because arithmetic on them is faster than unpredictable branches.
+  let joinsPrevious = 0;
+  let canJoinNext = 0;
 
-    const isJoined = canJoinPrevious & (joinsPrevious[glyphId] ?? 0);
-    const advanceIndex = glyphId * MAX_FORM_COUNT + isJoined;
-    const advance = advances[advanceIndex] ?? 0;
-    usedWidth += advance + isJoined * joiningAdjustment;
+  for (let offset = start; offset < length; offset += 1) {
+    const nextUnit = text.charCodeAt(offset);
+    const nextType = joiningTypes[nextUnit] ?? NON_JOINING;
+    if (nextType >= TRANSPARENT) {
+      if (nextType === TRANSPARENT) continue;
+      measureGlyphs(text, metrics);
+      return findShapedFitEnd(text, start, width, metrics);
+    }
+    if (glyphId === LAM_CODE_UNIT && isAlef(nextUnit)) {
+      glyphId = LIGATURE_ID_OFFSET + nextUnit;
+      canJoinNext = 0;
+      continue;
+    }
+
+    const joinsNext = canJoinNext & nextType;
+    const form = joinsPrevious + joinsNext * JOINED_FORM_OFFSET;
+    usedWidth += advances[glyphId * MAX_FORM_COUNT + form] ?? 0;
     if (usedWidth >= width) return glyphStart;
 
-    canJoinPrevious = joinsNext[glyphId] ?? 0;
-    joiningAdjustment = (advances[advanceIndex + JOINED_FORM_OFFSET] ?? 0) - advance;
+    glyphId = nextUnit;
+    glyphStart = offset;
+    joinsPrevious = joinsNext;
+    canJoinNext = nextType >> 1;
   }
-  return text.length;
+  usedWidth += advances[glyphId * MAX_FORM_COUNT + joinsPrevious] ?? 0;
+  return usedWidth >= width ? glyphStart : length;
 }
 
 /** Returns the end offset of the longest run of `text` from `start` that is under `width` points. */
@@ -139,14 +160,16 @@ export function findMeasuredFitEnd(
   width: number,
   metrics: FontMetrics,
 ): number {
-  const { advances, formCounts } = metrics;
+  const { advances, joiningTypes } = metrics;
+  const { length } = text;
   let usedWidth = 0;
-  for (let offset = start; offset < text.length; offset += 1) {
-    const glyphId = text.charCodeAt(offset);
+  for (let offset = start; offset < length; offset += 1) {
+    const codeUnit = text.charCodeAt(offset);
     // Adding up advances is enough while every glyph has a single form.
-    if (formCounts[glyphId] !== 1) return findShapedFitEnd(text, start, width, metrics);
-    usedWidth += advances[glyphId * MAX_FORM_COUNT] ?? 0;
+    if (joiningTypes[codeUnit] !== NON_JOINING)
+      return findShapedFitEnd(text, start, width, metrics);
+    usedWidth += advances[codeUnit * MAX_FORM_COUNT] ?? 0;
     if (usedWidth >= width) return offset;
   }
-  return text.length;
+  return length;
 }
