@@ -8,12 +8,17 @@ export interface StyledRun extends Record<EmphasisStyle, boolean> {
   start: number;
 }
 
+/** Anything but ASCII capitals, digits and punctuation, Arabic and Devanagari. */
+const POSSIBLE_LOWERCASE_PATTERN = /[^ -`\u0600-\u097F]/;
+
 export function isUppercaseType(type: ElementType): boolean {
   return type === 'heading' || type === 'character' || type === 'transition';
 }
 
 /** Uppercases `text` and keeps every UTF-16 offset, so a letter such as ß stays as it is. */
 export function toDisplayUppercase(text: string): string {
+  // Outside Latin-1, `toUpperCase` costs several times as much as this test.
+  if (!POSSIBLE_LOWERCASE_PATTERN.test(text)) return text;
   const uppercaseText = text.toUpperCase();
   if (uppercaseText.length === text.length) return uppercaseText;
   return Array.from(text, character => {

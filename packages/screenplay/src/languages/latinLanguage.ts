@@ -17,7 +17,7 @@ const LANGUAGE_BY_MARKER_WORD = new Map(
 
 export const LATIN_LANGUAGES = MARKER_WORDS.map(([language]) => language);
 
-const TEXTS_PER_SAMPLE = 16;
+const TEXTS_PER_SAMPLE = 8;
 /** One language is certain once it has this many marker words and this share of all of them. */
 const DECISIVE_MARKER_COUNT = 12;
 const DECISIVE_MARKER_SHARE = 0.9;

@@ -17,6 +17,7 @@ const PRINTED_CELL_WIDTH = 7.2;
 const MAX_HANGING_HYPHEN_COUNT = 2;
 
 /** Compared as UTF-16 units, because indexing non-Latin text allocates a string each time. */
+const NEWLINE = 0x0a;
 const SPACE = 0x20;
 const HYPHEN = 0x2d;
 
@@ -54,9 +55,9 @@ function getFontMetrics(text: string, font: TextFont): FontMetrics | null {
 
 function skipHangingCharacters(text: string, fitEnd: number): number {
   let end = fitEnd;
-  while (text[end] === '-' && end < fitEnd + MAX_HANGING_HYPHEN_COUNT) end += 1;
-  while (text[end] === ' ') end += 1;
-  return text[end] === '\n' ? end + 1 : end;
+  while (text.charCodeAt(end) === HYPHEN && end < fitEnd + MAX_HANGING_HYPHEN_COUNT) end += 1;
+  while (text.charCodeAt(end) === SPACE) end += 1;
+  return text.charCodeAt(end) === NEWLINE ? end + 1 : end;
 }
 
 function isInsideCluster(text: string, offset: number): boolean {
