@@ -8,7 +8,7 @@ import { toComparisonKey } from '../languages/comparisonKey';
 import { inferScriptLanguage } from '../languages/inference';
 import { detectParagraphAlphabet, inferParagraphLanguage } from '../languages/paragraphLanguage';
 import { recognizeTerm } from '../languages/termRecognition';
-import { getTerm } from '../languages/terms';
+import { getTerm, HEADING_SEPARATOR } from '../languages/terms';
 import { omitZeroCounts } from './codeCounts';
 import { splitFileName } from './fileNames';
 import { assertElementLimits, truncateTitle } from './importLimits';
@@ -28,7 +28,8 @@ function needsSceneNumberLock({ paragraphs, sceneNumbers }: ParsedScript): boole
     headingCount += 1;
     const number = sceneNumbers.get(index);
     if (number === undefined) return false;
-    return number !== String(headingCount) || recognizeTerm(text, ['omitted']) !== null;
+    if (number !== String(headingCount)) return true;
+    return !text.includes(HEADING_SEPARATOR) && recognizeTerm(text, ['omitted']) !== null;
   });
 }
 

@@ -13,9 +13,9 @@ const COUNT_DELTAS_BY_PATH = new Map([
 ]);
 const MAX_COUNTED_DEPTH = 5;
 
-/** Character data, then a comment, a CDATA section, a processing instruction or a tag. */
+/** Character data, then a comment, CDATA, a doctype, a processing instruction or a tag. */
 const TOKEN_PATTERN =
-  /[^<]*<(?:!--.*?-->|!\[CDATA\[.*?\]\]>|\?.*?\?>|(\/?)([\w:.-]+)(?:\s+[\w:.-]+\s*=\s*(?:"[^"]*"|'[^']*')){0,100}\s*(\/?)>)/gsy;
+  /[^<]*<(?:!--.*?-->|!\[CDATA\[.*?\]\]>|!DOCTYPE[^>[]*>|\?.*?\?>|(\/?)([\w:.-]+)(?:\s+[\w:.-]+\s*=\s*(?:"[^"]*"|'[^']*')){0,100}\s*(\/?)>)/gsy;
 
 /** Includes the paragraphs of notes and the title page, so it is an upper bound. */
 function countParagraphTags(xml: string): number {

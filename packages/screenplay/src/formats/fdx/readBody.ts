@@ -56,9 +56,10 @@ function appendParagraph(
   settingsByType: ReadonlyMap<string, TypeSettings>,
 ): void {
   const paragraphIndex = body.paragraphs.length;
-  const runs = listChildren(source, 'Text');
+  const children = listChildren(source);
+  const runs = children.filter(({ name }) => name === 'Text');
   const paragraph = readParagraph(source.attributes, runs, settingsByType);
-  const dualDialogues = listChildren(source, 'DualDialogue');
+  const dualDialogues = children.filter(({ name }) => name === 'DualDialogue');
   const isWrapper = dualDialogues.length > 0 && paragraph.text === '';
   if (!isWrapper) {
     body.paragraphs.push(paragraph);
@@ -66,8 +67,9 @@ function appendParagraph(
     const sceneNumber = paragraph.type === 'heading' && source.attributes.Number?.trim();
     if (sceneNumber) body.sceneNumbers.set(paragraphIndex, sceneNumber);
   }
-  for (const container of listChildren(source, 'SceneProperties', 'ScriptNote')) {
-    const text = readNoteText(container);
+  for (const child of children) {
+    if (child.name !== 'SceneProperties' && child.name !== 'ScriptNote') continue;
+    const text = readNoteText(child);
     if (text !== '') body.notes.push({ paragraphIndex, text });
   }
   for (const dualDialogue of dualDialogues) appendDualDialogue(body, dualDialogue, settingsByType);
@@ -94,7 +96,7 @@ function recordRunAttributes(body: FdxBody, runs: XmlElement[], paragraphIndex: 
   for (const { attributes } of runs) {
     revisionSetId = Math.max(revisionSetId, parseNumber(attributes.RevisionID) ?? 0);
     if (attributes.TagNumber) body.taggedRunCount += 1;
-    if (UNSUPPORTED_STYLE_PATTERN.test(attributes.Style ?? '')) body.unsupportedStyleCount += 1;
+    if (attributes.Style?.match(UNSUPPORTED_STYLE_PATTERN)) body.unsupportedStyleCount += 1;
   }
   if (revisionSetId > 0) body.revisionSetIds.set(paragraphIndex, revisionSetId);
 }

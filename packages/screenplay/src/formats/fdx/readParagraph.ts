@@ -40,6 +40,7 @@ function joinRuns(
     const runText = getTextContent(run);
     const hasOwnCapitals = !typeStyle.isUppercase && fontStyle.includes('AllCaps');
     text += hasOwnCapitals ? toDisplayUppercase(runText) : runText;
+    if (fontStyle === '') continue;
     for (const style of EMPHASIS_STYLES) {
       const isImplied = style === 'bold' && typeStyle.isBold;
       if (!isImplied && fontStyle.includes(EMPHASIS_NAMES[style])) {
@@ -68,6 +69,9 @@ export function readParagraph(
     ? attributes.StartsNewPage === 'Yes'
     : settings?.startsNewPage;
   if (startsNewPage) paragraph.startsNewPage = true;
+
+  // Most paragraphs have only a `Type`, and so no layout of their own.
+  if (Object.keys(attributes).every(name => name === 'Type')) return paragraph;
 
   const style = readParagraphStyle(attributes, typeStyle);
   if (style.alignment !== typeStyle.alignment) paragraph.alignment = style.alignment;

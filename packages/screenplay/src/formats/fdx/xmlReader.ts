@@ -4,7 +4,7 @@ import { ImportError } from '../importError';
 
 export type XmlAttributes = Record<string, string | undefined>;
 
-/** fast-xml-parser's ordered form: a tag name maps to its children, and `:@` to its attributes. */
+/** fast-xml-parser's ordered form: the first key is the tag name, and `:@` holds the attributes. */
 type XmlNode = Record<string, XmlNode[] | undefined> & { ':@'?: XmlAttributes; '#text'?: string };
 
 export interface XmlElement {
@@ -44,14 +44,14 @@ export function parseXml(xml: string): XmlElement {
   }
 }
 
-/** Lists the direct children of `parent` that have one of `names`, in document order. */
+/** Lists the direct children of `parent` in document order: those with one of `names`, or else all. */
 export function listChildren(parent: XmlElement | undefined, ...names: string[]): XmlElement[] {
   const children: XmlElement[] = [];
   for (const node of parent?.nodes ?? []) {
-    for (const name of names) {
-      const nodes = node[name];
-      if (nodes) children.push({ name, attributes: node[':@'] ?? NO_ATTRIBUTES, nodes });
-    }
+    if (node['#text'] !== undefined) continue;
+    const [name = ''] = Object.keys(node);
+    if (names.length > 0 && !names.includes(name)) continue;
+    children.push({ name, attributes: node[':@'] ?? NO_ATTRIBUTES, nodes: node[name] ?? [] });
   }
   return children;
 }
@@ -80,6 +80,7 @@ export function getParagraphText(paragraph: XmlElement): string {
 
 /** Returns the attribute `value` as a finite number, or undefined. */
 export function parseNumber(value: string | undefined): number | undefined {
-  const number = Number.parseFloat(value ?? '');
+  if (value === undefined) return undefined;
+  const number = Number.parseFloat(value);
   return Number.isFinite(number) ? number : undefined;
 }
