@@ -1,14 +1,19 @@
 import type { ScriptDocument } from '../document/scriptDocument';
 import { buildBlocks, getFirstFragment, type Block, type Fragment } from './blocks';
 import { breakPages } from './breakPages';
-import { getPageGeometry } from './pageGeometry';
-import { createContinuedLine, createMoreLine, positionLines, type PageLine } from './positionLines';
+import { getPageGeometry, type PageGeometry } from './pageGeometry';
 import { measureScenes, type SceneExtent } from './sceneExtents';
 
+/** The wrapped text of one page. `positionLines` gives its lines their coordinates on paper. */
 export interface Page {
   /** From 1. The title page is not counted. */
   pageNumber: number;
-  lines: PageLine[];
+  geometry: PageGeometry;
+  blocks: Block[];
+  /** The cue of the speech that continues from the previous page. */
+  continuedCue: Fragment | null;
+  /** The cue of the speech that continues on the next page. */
+  unfinishedCue: Fragment | null;
 }
 
 /** The position at which page `pageNumber` starts. */
@@ -29,40 +34,44 @@ export interface Pagination {
   sceneExtents: Map<string, SceneExtent>;
 }
 
-/** Returns the cue of the speech that `page` continues from the page before it. */
-function findContinuedCue(page: Block[] | undefined): Fragment | null {
-  const block = page?.[0];
+function findContinuedCue(blocks: Block[] | undefined): Fragment | null {
+  const block = blocks?.[0];
   return block && block.cue !== getFirstFragment(block) ? block.cue : null;
 }
 
-/** Lays the script out on pages. Only elements that changed since the last call wrap again. */
+function getPageBreak({ pageNumber, blocks: [firstBlock] }: Page): PageBreak {
+  if (!firstBlock) throw new Error(`page ${pageNumber} has no blocks`);
+  const { wrapped, startOffset } = getFirstFragment(firstBlock);
+  return { pageNumber, elementId: wrapped.element.id, offset: startOffset };
+}
+
+function listElementPageNumbers(pages: Page[]): number[] {
+  const pageNumbers: number[] = [];
+  for (const { pageNumber, blocks } of pages) {
+    const lastBlock = blocks.at(-1);
+    const lastIndex =
+      (lastBlock?.dualFragments ?? lastBlock?.fragments)?.at(-1)?.elementIndex ?? -1;
+    while (pageNumbers.length <= lastIndex) pageNumbers.push(pageNumber);
+  }
+  return pageNumbers;
+}
+
+/** Breaks the script into pages. Only elements that changed since the last call wrap again. */
 export function paginateScript(document: ScriptDocument): Pagination {
   const geometry = getPageGeometry(document.script);
   const blockPages = breakPages(buildBlocks(document, geometry.bodyHeight), geometry.bodyHeight);
-  const pageBreaks: PageBreak[] = [];
-  const elementPageNumbers: number[] = [];
+  const pages = blockPages.map((blocks, pageIndex) => ({
+    pageNumber: pageIndex + 1,
+    geometry,
+    blocks,
+    continuedCue: findContinuedCue(blocks),
+    unfinishedCue: findContinuedCue(blockPages[pageIndex + 1]),
+  }));
 
-  const pages = blockPages.map((blockPage, pageIndex): Page => {
-    const pageNumber = pageIndex + 1;
-    const lines = positionLines(blockPage, geometry);
-    for (const line of lines) {
-      if (line.offset === 0) elementPageNumbers.push(pageNumber);
-    }
-    const [firstLine] = lines;
-    if (firstLine && pageNumber > 1) {
-      pageBreaks.push({ pageNumber, elementId: firstLine.element.id, offset: firstLine.offset });
-    }
-
-    const continuedCue = findContinuedCue(blockPage);
-    if (continuedCue) lines.unshift(createContinuedLine(continuedCue, geometry));
-    const unfinishedCue = findContinuedCue(blockPages[pageIndex + 1]);
-    const lastBlock = blockPage.at(-1);
-    if (unfinishedCue && lastBlock) {
-      lines.push(createMoreLine(unfinishedCue, lastBlock.top + lastBlock.height, geometry));
-    }
-    return { pageNumber, lines };
-  });
-
-  const sceneExtents = measureScenes(blockPages, geometry.bodyHeight);
-  return { pages, pageBreaks, elementPageNumbers, sceneExtents };
+  return {
+    pages,
+    pageBreaks: pages.slice(1).map(getPageBreak),
+    elementPageNumbers: listElementPageNumbers(pages),
+    sceneExtents: measureScenes(blockPages, geometry.bodyHeight),
+  };
 }

@@ -7,6 +7,7 @@ import { recognizeTerm } from '../languages/termRecognition';
 import { getTerm } from '../languages/terms';
 import { getFragmentGap, type Block, type Fragment } from './blocks';
 import type { PageGeometry } from './pageGeometry';
+import type { Page } from './paginateScript';
 
 export type TextAlign = 'left' | 'center' | 'right';
 
@@ -79,7 +80,7 @@ function createCueLine(cue: Fragment, top: number, geometry: PageGeometry): Page
 }
 
 /** Repeats `cue` above the page body with CONT'D, unless it already carries that extension. */
-export function createContinuedLine(cue: Fragment, geometry: PageGeometry): PageLine {
+function createContinuedLine(cue: Fragment, geometry: PageGeometry): PageLine {
   const line = createCueLine(cue, -cue.wrapped.lineHeight, geometry);
   const cueText = line.text.trim();
   const hasMarker = parseCue(cueText).extensions.some(extension =>
@@ -90,7 +91,7 @@ export function createContinuedLine(cue: Fragment, geometry: PageGeometry): Page
 }
 
 /** Returns the MORE line of `cue`'s speech, `top` points below the top of the page body. */
-export function createMoreLine(cue: Fragment, top: number, geometry: PageGeometry): PageLine {
+function createMoreLine(cue: Fragment, top: number, geometry: PageGeometry): PageLine {
   const line = createCueLine(cue, top, geometry);
   return { ...line, kind: 'more', text: getTerm(line.element.lang, 'moreMarker') };
 }
@@ -115,11 +116,15 @@ function appendColumnLines(
   }
 }
 
-export function positionLines(page: Block[], geometry: PageGeometry): PageLine[] {
-  const lines: PageLine[] = [];
-  for (const { fragments, dualFragments, top } of page) {
+/** Returns the lines that `page` prints, with MORE and CONT'D. */
+export function positionLines({ geometry, blocks, continuedCue, unfinishedCue }: Page): PageLine[] {
+  const lines = continuedCue ? [createContinuedLine(continuedCue, geometry)] : [];
+  let bottom = 0;
+  for (const { fragments, dualFragments, top, height } of blocks) {
     appendColumnLines(lines, fragments, top, geometry);
     if (dualFragments) appendColumnLines(lines, dualFragments, top, geometry);
+    bottom = top + height;
   }
+  if (unfinishedCue) lines.push(createMoreLine(unfinishedCue, bottom, geometry));
   return lines;
 }

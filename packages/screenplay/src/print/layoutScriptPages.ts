@@ -7,7 +7,12 @@ import { getDefaultLanguage } from '../languages/defaultLanguage';
 import type { Language } from '../languages/language';
 import { getPageGeometry, TALL_LINE_HEIGHT, type PageGeometry } from '../pagination/pageGeometry';
 import { paginateScript, type Page } from '../pagination/paginateScript';
-import { toLeftCoordinate, toTextAlign, type PageLine } from '../pagination/positionLines';
+import {
+  positionLines,
+  toLeftCoordinate,
+  toTextAlign,
+  type PageLine,
+} from '../pagination/positionLines';
 import { getPrimaryTypeface } from '../pagination/typefaces';
 import { wrapText } from '../pagination/wrapText';
 import { createRun, type PrintLine } from './printLine';
@@ -95,7 +100,7 @@ function toPrintLine(line: PageLine): PrintLine {
 
 function layoutPage(page: Page, context: PageContext): PrintLine[] {
   const lines = layoutHeader(page.pageNumber, context);
-  for (const line of page.lines) {
+  for (const line of positionLines(page)) {
     const sceneNumber = line.offset === 0 && context.sceneNumbers.get(line.element.id);
     if (sceneNumber) {
       const run = createRun(sceneNumber, { bold: line.isBold });

@@ -88,8 +88,8 @@ export function generateScript({
 }: GeneratorOptions): ScriptDocument {
   const candidates = generateElements(pageCount * MAX_ELEMENTS_PER_PAGE, language, seed);
   const document = buildDocument(candidates, { language });
-  const overflowPage = paginateScript(document).pages[pageCount];
-  const endIndex = overflowPage?.lines.find(line => line.kind === 'text')?.elementIndex;
+  const overflowId = paginateScript(document).pageBreaks[pageCount - 1]?.elementId;
+  const endIndex = candidates.findIndex(element => element.id === overflowId);
   // The copies are absent from the paginator's cache, as in a script that was just opened.
   return { ...document, elements: candidates.slice(0, endIndex).map(element => ({ ...element })) };
 }

@@ -11,6 +11,7 @@ import {
   buildTransition,
 } from '../../test-utils';
 import { paginateScript } from '../paginateScript';
+import { positionLines } from '../positionLines';
 
 const LINES_PER_LETTER_PAGE = 54;
 const SENTENCE = 'This sentence fills one line. ';
@@ -22,7 +23,7 @@ function paginateAtPageFoot(freeLineCount: number, elements: ScriptElement[]) {
 }
 
 function listMarkers({ pages }: ReturnType<typeof paginateScript>) {
-  return pages.flatMap(page => page.lines.filter(line => line.kind !== 'text'));
+  return pages.flatMap(page => positionLines(page).filter(line => line.kind !== 'text'));
 }
 
 describe('page breaks', () => {
@@ -57,7 +58,7 @@ describe('page breaks', () => {
   it('drops the space before the first element of a page', () => {
     const { pages } = paginateAtPageFoot(0, [buildHeading()]);
 
-    expect(pages[1]?.lines[0]?.top).toBe(72);
+    expect(positionLines(pages[1])[0]?.top).toBe(72);
   });
 
   it('starts a new page where an element asks for one', () => {
@@ -121,7 +122,7 @@ describe('page breaks', () => {
     ]);
 
     const expectedLine = { element: dialogue, height: 18 };
-    expect([pages[0]?.lines.at(-2), pages[1]?.lines[1]]).toMatchObject([
+    expect([positionLines(pages[0]).at(-2), positionLines(pages[1])[1]]).toMatchObject([
       expectedLine,
       expectedLine,
     ]);
@@ -141,7 +142,7 @@ describe('page breaks', () => {
   it('leaves at least two lines after a split', () => {
     const { pages } = paginateAtPageFoot(5, [buildAction({ text: 'A.\nB.\nC.\nD.\nE.' })]);
 
-    expect(pages[1]?.lines.map(line => line.text)).toEqual(['D.\n', 'E.']);
+    expect(positionLines(pages[1]).map(line => line.text)).toEqual(['D.\n', 'E.']);
   });
 
   it('does not split after a title such as Dr.', () => {
@@ -157,7 +158,7 @@ describe('page breaks', () => {
       buildDocument([buildAction({ text: 'x\n'.repeat(60).trim() })]),
     );
 
-    expect(pages.map(page => page.lines.length)).toEqual([54, 6]);
+    expect(pages.map(page => positionLines(page).length)).toEqual([54, 6]);
   });
 
   it('fills pages that hold only headings', () => {
@@ -165,7 +166,7 @@ describe('page breaks', () => {
       buildDocument(Array.from({ length: 20 }, () => buildHeading())),
     );
 
-    expect(pages.map(page => page.lines.length)).toEqual([18, 2]);
+    expect(pages.map(page => positionLines(page).length)).toEqual([18, 2]);
   });
 
   it('holds 58 lines on A4', () => {
@@ -173,6 +174,6 @@ describe('page breaks', () => {
 
     const { pages } = paginateScript(buildDocument([action], { language: 'fr' }));
 
-    expect(pages[0]?.lines).toHaveLength(58);
+    expect(positionLines(pages[0])).toHaveLength(58);
   });
 });

@@ -15,13 +15,14 @@ import {
 } from '../../test-utils';
 import { getPageGeometry } from '../pageGeometry';
 import { paginateScript } from '../paginateScript';
+import { positionLines } from '../positionLines';
 import { formatEighths } from '../sceneExtents';
 import { wrapText } from '../wrapText';
 
 vi.mock('../wrapText', { spy: true });
 
 function listFirstPageLines(...args: Parameters<typeof buildDocument>) {
-  return paginateScript(buildDocument(...args)).pages[0]!.lines;
+  return positionLines(paginateScript(buildDocument(...args)).pages[0]);
 }
 
 /** Leaves out the remainders that are wrapped again after a page break. */
@@ -157,7 +158,7 @@ describe('any script', () => {
     fc.assert(
       fc.property(documentArbitrary, document => {
         const printedTexts = document.elements.map(() => '');
-        for (const line of paginateScript(document).pages.flatMap(page => page.lines)) {
+        for (const line of paginateScript(document).pages.flatMap(positionLines)) {
           if (line.kind === 'text') printedTexts[line.elementIndex] += line.text;
         }
 
@@ -173,7 +174,7 @@ describe('any script', () => {
         const { bodyTop, bodyHeight } = getPageGeometry(document.script);
 
         const overflowingLines = paginateScript(document)
-          .pages.flatMap(page => page.lines)
+          .pages.flatMap(positionLines)
           .filter(line => line.kind === 'text' && line.top + line.height > bodyTop + bodyHeight);
 
         expect(overflowingLines).toEqual([]);
@@ -182,10 +183,18 @@ describe('any script', () => {
     );
   });
 
-  it('reports one start page for each element', () => {
+  it('reports the page on which each element prints its first line', () => {
     fc.assert(
       fc.property(documentArbitrary, document => {
-        expect(paginateScript(document).elementPageNumbers).toHaveLength(document.elements.length);
+        const { pages, elementPageNumbers } = paginateScript(document);
+
+        const expected = pages.flatMap(page =>
+          positionLines(page)
+            .filter(line => line.kind === 'text' && line.offset === 0)
+            .map(() => page.pageNumber),
+        );
+
+        expect(elementPageNumbers).toEqual(expected);
       }),
       { seed: 3 },
     );

@@ -1,6 +1,7 @@
 import { listScenes } from '../../document/scenes';
 import type { ScriptDocument } from '../../document/scriptDocument';
 import { paginateScript } from '../../pagination/paginateScript';
+import { positionLines } from '../../pagination/positionLines';
 import { listCoverageSpans, type CoverageSpan } from '../coverage';
 import type { ElementExtent } from '../coveragePath';
 import type { ProductionData } from '../productionData';
@@ -23,8 +24,8 @@ interface PrintedExtent extends ElementExtent {
 export function layoutLinedPages(document: ScriptDocument, data: ProductionData): PageSegment[][] {
   const { pages } = paginateScript(document);
   const extentsByElementIndex = document.elements.map((): PrintedExtent[] => []);
-  pages.forEach(({ lines }, pageIndex) => {
-    for (const { kind, element, elementIndex, top, height } of lines) {
+  pages.forEach((page, pageIndex) => {
+    for (const { kind, element, elementIndex, top, height } of positionLines(page)) {
       if (kind !== 'text') continue;
       const extent = { pageIndex, elementId: element.id, top, bottom: top + height };
       extentsByElementIndex[elementIndex]?.push(extent);

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { listScenes } from '../../../document/scenes';
 import { paginateScript } from '../../../pagination/paginateScript';
+import { positionLines } from '../../../pagination/positionLines';
 import { buildImportOptions } from '../../../test-utils';
 import { parseFdx } from '../parseFdx';
 
@@ -85,13 +86,15 @@ describe('FDX paragraphs', () => {
       '<ElementSettings Type="Dialogue"><ParagraphSpec LeftIndent="2.00" RightIndent="6.50"/></ElementSettings>',
     );
 
-    expect(paginateScript(document).pages[0]?.lines).toMatchObject([{ left: 144, width: 324 }]);
+    expect(positionLines(paginateScript(document).pages[0])).toMatchObject([
+      { left: 144, width: 324 },
+    ]);
   });
 
   it('keeps right-aligned Arabic on the right', () => {
     const document = importFdx(buildParagraph('Action', 'تفتح الباب.', 'Alignment="Right"'));
 
-    expect(paginateScript(document).pages[0]?.lines[0]?.textAlign).toBe('right');
+    expect(positionLines(paginateScript(document).pages[0])[0]?.textAlign).toBe('right');
   });
 
   it('infers a bilingual script from Arabic speeches in English action', () => {
