@@ -1,6 +1,7 @@
 import { getDisplayText } from '../document/display';
 import type { Position, ScriptElement } from '../document/element';
 import type { ScriptDocument } from '../document/scriptDocument';
+import { isSpeechBody } from '../pagination/speeches';
 import { deleteElements, resolveElementRange, type ElementRange } from './deletion';
 import { isEmptyElement } from './elementText';
 import { insertElements } from './insertion';
@@ -50,9 +51,9 @@ export function pasteElements(
 
 /** Returns text for the system clipboard, spaced so that pasting it infers the same types. */
 export function formatElementsAsText(elements: readonly ScriptElement[]): string {
-  const paragraphs = elements.map((element, index) => {
-    const continuesSpeech = element.type === 'dialogue' || element.type === 'parenthetical';
-    return (index === 0 || continuesSpeech ? '' : '\n') + getDisplayText(element);
-  });
+  const paragraphs = elements.map(
+    (element, index) =>
+      (index === 0 || isSpeechBody(element) ? '' : '\n') + getDisplayText(element),
+  );
   return paragraphs.join('\n');
 }

@@ -1,5 +1,6 @@
 import type { Position, ScriptElement } from '../document/element';
 import type { ScriptDocument } from '../document/scriptDocument';
+import { isSpeechBody } from '../pagination/speeches';
 import { replaceElement } from './elementEdits';
 import { locateElement, type EditResult } from './positions';
 
@@ -51,8 +52,6 @@ function findCueIndex(
   step: 1 | -1,
 ): number {
   let index = startIndex;
-  while (elements[index]?.type === 'dialogue' || elements[index]?.type === 'parenthetical') {
-    index += step;
-  }
+  while (isSpeechBody(elements[index])) index += step;
   return elements[index]?.type === 'character' ? index : NO_INDEX;
 }

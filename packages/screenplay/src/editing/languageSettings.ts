@@ -4,7 +4,7 @@ import { inferParagraphLanguage } from '../languages/paragraphLanguage';
 
 /**
  * Changes the script's language and bilingual setting. Elements follow as far as their text
- * allows, except those whose language the writer set by hand.
+ * allows, except those whose language the writer has overridden.
  */
 export function changeLanguageSettings(
   document: ScriptDocument,
@@ -12,8 +12,8 @@ export function changeLanguageSettings(
 ): ScriptDocument {
   const elements = document.elements.map(element => {
     const lang = inferParagraphLanguage(element, settings);
-    const isSetByHand = element.lang !== inferParagraphLanguage(element, document.script);
-    return isSetByHand || lang === element.lang ? element : { ...element, lang };
+    const isOverridden = element.lang !== inferParagraphLanguage(element, document.script);
+    return isOverridden || lang === element.lang ? element : { ...element, lang };
   });
   const hasChanges = elements.some((element, index) => element !== document.elements[index]);
   return {

@@ -1,12 +1,11 @@
-import type { ElementType, ScriptElement } from '../document/element';
+import type { ElementType } from '../document/element';
 import { toComparisonKey } from '../languages/comparisonKey';
 import { parseCue } from '../languages/cue';
 import { isSpeechType } from '../languages/defaultLanguage';
 import { startsWithHeadingPrefix } from '../languages/heading';
+import type { Paragraph } from '../languages/paragraphLanguage';
 import { recognizeTerm } from '../languages/termRecognition';
 import { TRANSITION_TERMS } from '../languages/terms';
-
-type Paragraph = Pick<ScriptElement, 'type' | 'text'>;
 
 const MAX_UPPERCASE_NAME_WORDS = 4;
 const MAX_CASELESS_NAME_WORDS = 2;

@@ -1,3 +1,5 @@
+import { truncateToLength } from '../document/limits';
+
 /** Characters that Android, iOS or Windows refuse in a file name. */
 const RESERVED_CHARACTERS = /[\\/:*?"<>|\p{Cc}\p{Cs}]/gu;
 /** File systems allow 255 bytes, and a code point takes up to four. */
@@ -17,9 +19,6 @@ export function splitFileName(fileName: string): { stem: string; extension: stri
 /** Returns a file name that is valid on every platform and keeps the letters of any script. */
 export function getExportFileName(title: string, extension: string): string {
   const words = title.normalize('NFC').replace(RESERVED_CHARACTERS, ' ').replace(/\s+/g, ' ');
-  const stem = Array.from(words)
-    .slice(0, MAX_STEM_LENGTH)
-    .join('')
-    .replace(/^[. ]+|[. ]+$/g, '');
+  const stem = truncateToLength(words, MAX_STEM_LENGTH).replace(/^[. ]+|[. ]+$/g, '');
   return `${stem || FALLBACK_STEM}.${extension}`;
 }

@@ -1,12 +1,18 @@
 import type { ColorName } from '@fanoos/design-tokens';
-import { getDirection, isolateText, type EmphasisRange, type Language } from '@fanoos/screenplay';
+import {
+  getDirection,
+  isolateText,
+  toTextAlign,
+  type EmphasisRange,
+  type Language,
+  type TextAlign,
+} from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 import { getScriptFace, getScriptFont } from '../../theme/scriptFonts';
 import { UNMIRRORED, useTheme } from '../../theme/theme';
 import { getRightToLeftPrefix } from '../../theme/writingSystem';
-import { getTextAlign, type TextAlign } from './scriptGeometry';
 import { isPlainRun, splitTextRuns, type TextHighlight, type TextRun } from './textRuns';
 
 interface ScriptTextProps {
@@ -43,7 +49,7 @@ export function ScriptText({
   isBold = false,
   scale,
   color = 'primaryText',
-  textAlign = getTextAlign('start', lang),
+  textAlign = toTextAlign('start', getDirection(lang)),
   emphasisRanges,
   highlights,
   numberOfLines,

@@ -1,12 +1,11 @@
 import {
   getDirection,
+  toTextAlign,
   type Direction,
   type ElementType,
-  type Language,
   type ScriptElement,
+  type TextAlign,
 } from '@fanoos/screenplay';
-
-export type TextAlign = 'left' | 'center' | 'right';
 
 /** The 61 characters of a printed action line at the 15 pt script size. */
 const PAGE_TEXT_WIDTH = 552;
@@ -78,13 +77,8 @@ export function computeElementBox(
   };
 }
 
-export function getTextAlign(alignment: 'start' | 'center' | 'end', language: Language): TextAlign {
-  if (alignment === 'center') return 'center';
-  return (alignment === 'start') === (getDirection(language) === 'ltr') ? 'left' : 'right';
-}
-
 export function getElementTextAlign({ alignment, type, lang }: ScriptElement): TextAlign {
-  return getTextAlign(alignment ?? (type === 'transition' ? 'end' : 'start'), lang);
+  return toTextAlign(alignment ?? (type === 'transition' ? 'end' : 'start'), getDirection(lang));
 }
 
 const SPACE_BEFORE: Record<ElementType, number> = {
