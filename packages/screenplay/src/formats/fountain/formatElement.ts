@@ -32,7 +32,8 @@ function escapeLineStart(line: string): string {
 }
 
 function formatHeading(line: string, lockedNumber: string | undefined): string {
-  const text = line.replaceAll('#', '\\#').replace(/^\./, '\\.');
+  // Only a final number sign can close a scene number.
+  const text = line.replace(/#$/, '\\#').replace(/^\./, '\\.');
   const heading = ENGLISH_HEADING_PATTERN.test(text) ? text : `.${text}`;
   const number = lockedNumber?.replace(/[#\\\s]/g, '');
   return number ? `${heading} #${number}#` : heading;

@@ -63,6 +63,12 @@ describe('exportFountain', () => {
     expect(content).toBe('INT. KITCHEN - NIGHT #12A#');
   });
 
+  it('does not escape a number sign inside a heading', () => {
+    expect(exportContent([buildHeading({ text: 'INT. ROOM #2 - DAY' })])).toBe(
+      'INT. ROOM #2 - DAY',
+    );
+  });
+
   it('escapes asterisks and underscores', () => {
     expect(exportContent([buildAction({ text: 'Dial *67 for a_b' })])).toBe('Dial \\*67 for a\\_b');
   });
