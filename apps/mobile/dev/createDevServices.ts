@@ -52,7 +52,7 @@ export interface DevServices extends Services {
   storage: FaultyStorage;
 }
 
-/** Follows `source`, and can be set by hand until `source` next changes. */
+/** Follows `source`, and can be overridden until `source` next changes. */
 function createOverride<Value>(source: Observable<Value>): MutableObservable<Value> {
   const override = createObservable(source.getValue());
   source.subscribe(override.setValue);

@@ -13,7 +13,7 @@ export interface ElementClipboard {
   keepsIds: boolean;
 }
 
-export interface ClipboardEditResult extends EditResult {
+interface CutResult extends EditResult {
   clipboard: ElementClipboard;
 }
 
@@ -24,18 +24,18 @@ export function copyElements(document: ScriptDocument, range: ElementRange): Ele
   return { elements: elements.filter(element => !element.isOmitted), keepsIds: false };
 }
 
-export function cutElements(document: ScriptDocument, range: ElementRange): ClipboardEditResult {
+export function cutElements(document: ScriptDocument, range: ElementRange): CutResult {
   const clipboard = { ...copyElements(document, range), keepsIds: true };
   return { ...deleteElements(document, range), clipboard };
 }
 
-/** Returns the clipboard for the next paste too. An id that is in the script is never reused. */
+/** An id that is in the script is never reused. */
 export function pasteElements(
   document: ScriptDocument,
   caret: Position,
   clipboard: ElementClipboard,
   createId: () => string,
-): ClipboardEditResult {
+): EditResult {
   const remainingElements = document.elements.filter(
     element => element.id !== caret.elementId || !isEmptyElement(element),
   );
@@ -43,10 +43,7 @@ export function pasteElements(
   const elements = clipboard.elements.map(element =>
     clipboard.keepsIds && !usedIds.has(element.id) ? element : { ...element, id: createId() },
   );
-  return {
-    ...insertElements(document, caret, elements, createId),
-    clipboard: { ...clipboard, keepsIds: false },
-  };
+  return insertElements(document, caret, elements, createId);
 }
 
 /** Returns text for the system clipboard, spaced so that pasting it infers the same types. */

@@ -35,13 +35,13 @@ it('keeps ids and types on the first paste after a cut', () => {
   expect(pasted.document.elements.slice(0, 2)).toEqual(document.elements.slice(2));
 });
 
-it('gives new ids to a second paste', () => {
+it('gives new ids once the clipboard no longer keeps them', () => {
   const cut = cutElements(document, range);
-  const first = pasteElements(cut.document, scriptStart, cut.clipboard, createId);
+  const clipboard = { ...cut.clipboard, keepsIds: false };
 
-  const second = pasteElements(cut.document, scriptStart, first.clipboard, createId);
+  const pasted = pasteElements(cut.document, scriptStart, clipboard, createId);
 
-  expect(listIds(second)).not.toContain('action');
+  expect(listIds(pasted)).not.toContain('action');
 });
 
 it('does not duplicate ids when the cut was undone before the paste', () => {

@@ -19,7 +19,7 @@ describe('changeLanguageSettings', () => {
     expect(getLanguageAfterChange(buildAction(), 'ar')).toBe('en');
   });
 
-  it('keeps a language that was set by hand', () => {
+  it('keeps a language that the writer has overridden', () => {
     expect(getLanguageAfterChange(buildAction({ lang: 'es' }), 'fr')).toBe('es');
   });
 });

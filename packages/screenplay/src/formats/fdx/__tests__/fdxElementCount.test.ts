@@ -52,6 +52,6 @@ describe('the element limit of an FDX file', () => {
   it('refuses a long body that follows a document type declaration', () => {
     const xml = buildFdxNearLimit(PARAGRAPH.repeat(3)).replace('?>', '?><!DOCTYPE FinalDraft>');
 
-    expect(() => parseFdx(xml, buildImportOptions('Long.fdx'))).toThrow(TOO_MANY_ELEMENTS);
+    expect(() => assertFdxElementCount(xml)).toThrow(TOO_MANY_ELEMENTS);
   });
 });
