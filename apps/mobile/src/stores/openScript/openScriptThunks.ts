@@ -6,6 +6,7 @@ import { writeRecoveryCopy } from '../../services/scripts/recoveryCopies';
 import { classifyStorageError, type StorageFailure } from '../../services/storage/storageErrors';
 import { showToast } from '../../services/toast';
 import type { AppThunk } from '../store';
+import { editScript } from './editThunks';
 import { partsSaved, scriptOpened } from './openScriptActions';
 import { getScriptSnapshot } from './openScriptSelectors';
 import { hasUnsavedEdits } from './saveOpenScript';
@@ -40,7 +41,9 @@ export function saveNow(): AppThunk<Promise<boolean>> {
 /** For backgrounding and for leaving the editor or the desk. */
 export function saveWithRecoveryCopy(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { autosaver, files }) => {
-    await autosaver.saveNow();
+    const isSaved = await autosaver.saveNow();
+    // The copy opens only if its `updatedAt` is later, and production edits do not advance that.
+    if (!isSaved && hasUnsavedEdits(getState())) dispatch(editScript({}));
     await autosaver.runExclusively(async () => {
       const state = getState();
       if (!state.openScript) return;

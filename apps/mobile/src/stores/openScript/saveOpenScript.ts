@@ -16,7 +16,10 @@ export function hasUnsavedEdits({ openScript }: AppState): boolean {
   return bundle.document !== saved.document || bundle.productionData !== saved.productionData;
 }
 
-/** Writes the records of the open script that differ from storage. */
+/**
+ * Writes the records of the open script that differ from storage. The document goes last, because
+ * its `updatedAt` declares the recovery copy obsolete.
+ */
 export async function saveOpenScript(
   store: Store<AppState>,
   { records }: ServiceContext,
@@ -28,15 +31,14 @@ export async function saveOpenScript(
 
   const snapshot = getScriptSnapshot(state).document;
   const position = snapshot.script.lastPosition;
+  if (productionData !== saved.productionData) {
+    await records.write(getProductionDataKey(scriptId), productionData);
+    store.dispatch(partsSaved({ scriptId, parts: { productionData } }));
+  }
   if (document !== saved.document || !shallowEqual(position, saved.position)) {
     const summary = summarizeScript(snapshot, getPagination(document).pages.length);
     await records.write(getScriptKey(scriptId), snapshot, summary);
     store.dispatch(partsSaved({ scriptId, parts: { document, position } }));
     store.dispatch(summarySaved(summary));
-  }
-
-  if (productionData !== saved.productionData) {
-    await records.write(getProductionDataKey(scriptId), productionData);
-    store.dispatch(partsSaved({ scriptId, parts: { productionData } }));
   }
 }

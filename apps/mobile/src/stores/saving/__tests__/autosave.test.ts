@@ -1,4 +1,4 @@
-import { buildAction, buildDocument } from '@fanoos/screenplay/test-utils';
+import { buildAction, buildDocument, buildTake } from '@fanoos/screenplay/test-utils';
 
 import { createTestServices } from '../../../test-utils/createTestServices';
 import {
@@ -10,7 +10,8 @@ import {
 } from '../../../test-utils/startStore';
 import { changeText } from '../../editor/typingThunks';
 import { addScript } from '../../library/libraryThunks';
-import { selectDocument } from '../../openScript/openScriptSelectors';
+import { editProductionData } from '../../openScript/editThunks';
+import { selectDocument, selectProductionData } from '../../openScript/openScriptSelectors';
 import { openScript, saveNow, saveWithRecoveryCopy } from '../../openScript/openScriptThunks';
 
 const document = buildDocument([buildAction({ text: 'Old.' })]);
@@ -186,6 +187,46 @@ describe('the recovery copy', () => {
     });
 
     expect(await readFirstText(store)).toBe('New.');
+  });
+});
+
+describe('a take that storage refused', () => {
+  function logTake(store, id) {
+    return store.dispatch(
+      editProductionData(data => ({ ...data, takes: [...data.takes, buildTake({ id })] })),
+    );
+  }
+
+  async function leaveDeskWithRefusedTake() {
+    const services = createTestServices();
+    const store = await startStoreWithOpenScript(services, document);
+    const setItem = jest.spyOn(services.storage, 'setItem');
+    setItem.mockRejectedValue(new Error('database is full'));
+    await logTake(store, 'refused');
+    await store.dispatch(saveWithRecoveryCopy());
+    setItem.mockRestore();
+    return { services, store };
+  }
+
+  async function readTakeIdsAfterKill(services) {
+    killProcess(services);
+    const store = await startStore(services);
+    await store.dispatch(openScript(scriptId));
+    return selectProductionData(store.getState()).takes.map(take => take.id);
+  }
+
+  it('opens from the recovery copy', async () => {
+    const { services } = await leaveDeskWithRefusedTake();
+
+    expect(await readTakeIdsAfterKill(services)).toEqual(['refused']);
+  });
+
+  it('does not hide a take that storage accepted later', async () => {
+    const { services, store } = await leaveDeskWithRefusedTake();
+
+    await logTake(store, 'accepted');
+
+    expect(await readTakeIdsAfterKill(services)).toEqual(['refused', 'accepted']);
   });
 });
 
