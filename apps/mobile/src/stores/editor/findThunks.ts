@@ -19,7 +19,10 @@ export function replaceCurrentMatch(replacement: string): AppThunk {
   return (dispatch, getState) => {
     const match = selectMatches(getState())[selectCurrentMatchIndex(getState())];
     if (!match) return;
-    dispatch(editDocument(document => replaceTextRange(document, match, replacement)));
+    if (!dispatch(editDocument(document => replaceTextRange(document, match, replacement)))) return;
+    // A replacement that equals the match is no edit, and so has not moved the caret.
+    const end = match.start + replacement.length;
+    dispatch(selectionChanged({ elementId: match.elementId, start: end, end }));
     dispatch(moveToMatch(0));
   };
 }

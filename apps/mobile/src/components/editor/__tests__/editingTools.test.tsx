@@ -97,6 +97,15 @@ describe('finding a whole word', () => {
     expect(getElementPairs(store)).toEqual([CUE, ['dialogue', 'Call me Jo.'], ACTION]);
   });
 
+  it('moves past a match that already equals the replacement', async () => {
+    await findWord();
+    await fillField('Replace with', 'AL');
+
+    await press('Replace');
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+  });
+
   it('replaces every match and no part of a longer word', async () => {
     const { store } = await findWord();
 
