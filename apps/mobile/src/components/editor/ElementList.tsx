@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, View, type LayoutChangeEvent } from 'react-native';
+import { Platform, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { usePaneWidth } from '../../hooks/usePosture';
@@ -10,6 +10,7 @@ import { getPageWidth } from '../script/scriptGeometry';
 import { useScriptGeometry } from '../script/useScriptGeometry';
 import { ElementRow } from './ElementRow';
 import { EndSpace } from './EndSpace';
+import { SelectableRow } from './SelectableRow';
 import { useCaretScrolling } from './useCaretScrolling';
 import { useJumpScrolling } from './useJumpScrolling';
 
@@ -49,10 +50,13 @@ export function ElementList(): ReactElement {
   const styles = useStyles();
   const store = useAppStore();
   const [width, setWidth] = useState(usePaneWidth());
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const geometry = useScriptGeometry(width);
   const pageInset = (width - getPageWidth(geometry)) / 2;
   const focusedElementId = useAppSelector(state => state.editor.focusedElementId);
   const rowIds = useRowIds(focusedElementId);
+  const isSelecting = useAppSelector(state => state.editor.mode === 'selecting');
+  const Row = isSelecting ? SelectableRow : ElementRow;
   const [initialIndex] = useState(() =>
     Math.max(0, selectCaretIndex(store.getState()) - CONTEXT_ROW_COUNT),
   );
@@ -63,17 +67,18 @@ export function ElementList(): ReactElement {
   const renderRow = useCallback(
     ({ item }: { item: string }) =>
       item === END_SPACE_ROW_ID ? (
-        <EndSpace />
+        <EndSpace viewportHeight={height} />
       ) : (
-        <ElementRow elementId={item} geometry={geometry} />
+        <Row elementId={item} geometry={geometry} />
       ),
-    [geometry],
+    [Row, geometry, height],
   );
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A screen that is covered by another can report an empty layout.
     if (layout.width === 0) return;
     setWidth(layout.width);
+    setHeight(layout.height);
     if (store.getState().editor.mode === 'writing') revealCaret();
   };
 

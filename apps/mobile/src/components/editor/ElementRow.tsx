@@ -1,17 +1,11 @@
-import { getDisplayText, type PageBreak, type ScriptElement } from '@fanoos/screenplay';
+import type { PageBreak, ScriptElement } from '@fanoos/screenplay';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { areListsEqual } from '../../stores/areListsEqual';
-import {
-  selectIsInRange,
-  selectMatches,
-  selectStarColor,
-} from '../../stores/editor/editorSelectors';
-import { rangeElementTapped } from '../../stores/editor/editorSlice';
+import { selectMatches, selectStarColor } from '../../stores/editor/editorSelectors';
 import {
   selectElement,
   selectOpenScript,
@@ -22,12 +16,11 @@ import { NotePin } from '../review/NotePin';
 import { ElementFrame } from '../script/ElementFrame';
 import type { ScriptGeometry } from '../script/scriptGeometry';
 import type { TextHighlight } from '../script/textRuns';
-import { Touchable } from '../ui/Touchable';
 import { ElementInput } from './ElementInput';
 
 const NO_PAGE_BREAKS: PageBreak[] = [];
 
-interface ElementRowProps {
+export interface ElementRowProps {
   elementId: string;
   geometry: ScriptGeometry;
 }
@@ -59,15 +52,11 @@ export const ElementRow = memo(function ElementRow({
   elementId,
   geometry,
 }: ElementRowProps): ReactElement | null {
-  const { t } = useTranslation('editor');
-  const dispatch = useAppDispatch();
   const row = useAppSelector(
     state => ({
       element: selectElement(state, elementId),
       sceneNumber: selectSceneNumber(state, elementId),
       starColor: selectStarColor(state, elementId),
-      isSelecting: state.editor.mode === 'selecting',
-      isInRange: selectIsInRange(state, elementId),
       isHighlighted: state.editor.highlightedElementId === elementId,
     }),
     shallowEqual,
@@ -83,29 +72,18 @@ export const ElementRow = memo(function ElementRow({
   const isRemoved = row.element === undefined;
   return (
     // Native views that are flattened and unflattened move their children, which blurs an input.
-    <View collapsable={false} style={isRemoved && styles.removedRow}>
-      <View collapsable={false} aria-hidden={isRemoved || row.isSelecting}>
-        <ElementFrame
-          element={element}
-          geometry={geometry}
-          sceneNumber={row.sceneNumber}
-          pageBreaks={pageBreaks}
-          starColor={row.starColor}
-          marginContent={<NotePin elementId={elementId} direction={geometry.direction} />}
-          isHighlighted={row.isInRange || row.isHighlighted}
-        >
-          <ElementInput element={element} scale={geometry.scale} highlights={highlights} />
-        </ElementFrame>
-      </View>
-      {row.isSelecting && (
-        <Touchable
-          role="checkbox"
-          aria-checked={row.isInRange}
-          aria-label={getDisplayText(element) || t(`elementTypes.${element.type}`)}
-          onPress={() => dispatch(rangeElementTapped(elementId))}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+    <View collapsable={false} aria-hidden={isRemoved} style={isRemoved && styles.removedRow}>
+      <ElementFrame
+        element={element}
+        geometry={geometry}
+        sceneNumber={row.sceneNumber}
+        pageBreaks={pageBreaks}
+        starColor={row.starColor}
+        marginContent={<NotePin elementId={elementId} direction={geometry.direction} />}
+        isHighlighted={row.isHighlighted}
+      >
+        <ElementInput element={element} scale={geometry.scale} highlights={highlights} />
+      </ElementFrame>
     </View>
   );
 });

@@ -1,19 +1,21 @@
+import { SIZES } from '@fanoos/design-tokens';
 import { getEndPosition } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { focusRequested, selectionChanged } from '../../stores/editor/editorSlice';
 import { selectDocument } from '../../stores/openScript/openScriptSelectors';
 
-const WINDOW_HEIGHT_RATIO = 0.8;
+/** How much of the script's end stays in view when the list is scrolled as far as it goes. */
+const VISIBLE_END_HEIGHT = 96;
 
 /** The blank space after the last element, which lets the last scene scroll to the top. */
-export function EndSpace(): ReactElement {
+export function EndSpace({ viewportHeight }: { viewportHeight: number }): ReactElement {
   const { t } = useTranslation('editor');
   const store = useAppStore();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const height = Math.max(viewportHeight - VISIBLE_END_HEIGHT, SIZES.touchTarget);
 
   const writeAtEnd = (): void => {
     const lastElement = selectDocument(store.getState()).elements.at(-1);

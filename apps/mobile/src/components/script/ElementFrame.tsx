@@ -25,6 +25,7 @@ interface ElementFrameProps {
   element: ScriptElement;
   geometry: ScriptGeometry;
   sceneNumber?: string;
+  spaceBefore?: number;
   /** The pages that start at or inside the element. */
   pageBreaks?: readonly PageBreak[];
   /** The colour of the element's revision star, when it has one. */
@@ -41,6 +42,7 @@ export function ElementFrame({
   element,
   geometry,
   sceneNumber,
+  spaceBefore = getSpaceBefore(element.type, geometry.scale),
   pageBreaks = [],
   starColor,
   isHighlighted,
@@ -61,7 +63,7 @@ export function ElementFrame({
   return (
     <View style={[styles.row, UNMIRRORED, { width: getPageWidth(geometry) }]}>
       {leadingBreak && <PageRule pageNumber={leadingBreak.pageNumber} />}
-      <View style={{ marginTop: getSpaceBefore(element.type, scale) }}>
+      <View style={{ marginTop: spaceBefore }}>
         {isHighlighted && (
           <View style={[styles.highlight, { left: highlightInset, right: highlightInset }]} />
         )}
