@@ -7,13 +7,10 @@ import { BookScenePane } from '../foldable/BookScenePane';
 import { BookSplit } from '../foldable/BookSplit';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { Skeleton } from '../ui/Skeleton';
 import { StorageFailureState } from '../ui/StorageFailureState';
 import { EditorPane } from './EditorPane';
+import { EditorSkeleton } from './EditorSkeleton';
 import { useEditorSession } from './useEditorSession';
-
-/** A heading and the paragraphs of a scene. */
-const SKELETON_HEIGHTS = [20, 60, 40, 60, 40];
 
 export function EditorScreen({
   route,
@@ -29,16 +26,15 @@ export function EditorScreen({
       </BookSplit>
     );
   }
-  if (!failure) {
-    return (
-      <Screen header={<ScreenHeader />}>
-        <Skeleton heights={SKELETON_HEIGHTS} />
-      </Screen>
-    );
-  }
   return (
-    <Screen layout="fixed" header={<ScreenHeader />}>
-      <StorageFailureState title={t('openFailed')} failure={failure} onRetry={loadScript} />
-    </Screen>
+    <BookSplit>
+      <Screen isWide={!failure} layout="fixed" header={<ScreenHeader />}>
+        {failure ? (
+          <StorageFailureState title={t('openFailed')} failure={failure} onRetry={loadScript} />
+        ) : (
+          <EditorSkeleton />
+        )}
+      </Screen>
+    </BookSplit>
   );
 }
