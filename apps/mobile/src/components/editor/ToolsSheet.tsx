@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { selectScript } from '../../stores/openScript/openScriptSelectors';
 import { createStyleHook } from '../../theme/theme';
 import { useSceneNumberLock } from '../scenes/useSceneNumberLock';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../ui/AppText';
@@ -24,6 +26,7 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const tools = useEditorTools();
+  const paper = useAppSelector(state => selectScript(state).pageLayout.paper);
   const { isLocked, toggleLock } = useSceneNumberLock();
   return (
     <Sheet onClose={onClose}>
@@ -55,6 +58,7 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
         <ListRow
           icon="document-outline"
           title={t('export:setup.title')}
+          value={t(`export:paper.${paper}`)}
           onPress={() => {
             onClose();
             navigation.navigate('PageSetup');

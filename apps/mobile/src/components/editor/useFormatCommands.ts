@@ -66,7 +66,7 @@ export function useFormatCommands(): FormatCommand[] {
     },
     {
       label: t('format.merge'),
-      symbol: 'return-up-back-outline',
+      symbol: 'chevron-collapse-outline',
       isDisabled: isFirstElement,
       run: () => dispatch(mergeAtCaret()),
     },
