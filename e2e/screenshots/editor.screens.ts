@@ -1,4 +1,33 @@
+import { LANGUAGE_ENDONYMS } from '@fanoos/screenplay';
+
 import { test } from './capture';
+
+test('new script', async ({ app, captureScreen }) => {
+  await app.press('library:newScript');
+  await app.getControl('library:titleField.label', 'textbox').fill(app.t('library:newScript'));
+  await app.press('library:startWriting');
+  await app.getInputs('heading').waitFor();
+  await captureScreen('editor-empty');
+
+  await app.press('editor:language.switch', 'button', {
+    language: LANGUAGE_ENDONYMS[app.language],
+  });
+  await captureScreen('editor-language');
+});
+
+test('phone in landscape, above the keyboard', async ({ app, page, captureScreen }) => {
+  const { width, height } = page.viewportSize();
+  test.skip(width >= 600);
+  await app.openSample();
+  await page.setViewportSize({ width: height, height: width / 2 });
+  await app.getInputs('action').first().click();
+  await captureScreen('editor-landscape-writing');
+
+  await app.press('actions.done');
+  await app.openTool('editor:tools.find');
+  await page.keyboard.type(app.t('editor:tools.find'));
+  await captureScreen('editor-landscape-find');
+});
 
 test('reading and writing', async ({ app, page, captureScreen }) => {
   await app.openSample();
@@ -53,4 +82,16 @@ test('storage failures', async ({ app, page, captureScreen }) => {
   await page.keyboard.type(' ');
   await page.getByText(app.t('storage.notSaved')).last().waitFor();
   await captureScreen('editor-not-saved');
+});
+
+test('damaged script', async ({ app, page, captureScreen }) => {
+  const title = await app.addSample();
+  await page.evaluate(async () => {
+    const { storage } = fanoosDev.services;
+    const keys = await storage.getAllKeys();
+    await storage.multiRemove(keys.filter(key => key.startsWith('chunk:script/')));
+  });
+
+  await app.openScript(title);
+  await captureScreen('editor-recovered');
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../ui/AppText';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { BAR_ROW_LAYOUT } from './BarRow';
 
 /** Six labels share a phone's width. */
 const FONT_SCALE_LIMIT = 1.1;
@@ -42,7 +43,7 @@ export function BarButtonGroup(viewProps: ViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  group: { ...BAR_ROW_LAYOUT, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   button: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,6 +1,8 @@
 import { SIZES, SPACING } from '@fanoos/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+
+import { createStyleHook } from '../../theme/theme';
 
 interface BarRowProps {
   leading?: ReactNode;
@@ -9,8 +11,12 @@ interface BarRowProps {
   children: ReactNode;
 }
 
+/** The rows of a bar span its width when stacked, and share it equally when side by side. */
+export const BAR_ROW_LAYOUT = { flexDirection: 'row', flexShrink: 1, width: '100%' } as const;
+
 /** One row of the bar below the script. */
 export function BarRow({ leading, trailing, children }: BarRowProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       {leading}
@@ -22,18 +28,20 @@ export function BarRow({ leading, trailing, children }: BarRowProps): ReactEleme
       >
         {children}
       </ScrollView>
+      {trailing && <View style={styles.divider} />}
       {trailing}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   row: {
-    flexDirection: 'row',
+    ...BAR_ROW_LAYOUT,
     alignItems: 'center',
     minHeight: SIZES.input,
     paddingStart: SPACING.sm,
     paddingEnd: SPACING.xs,
   },
   strip: { alignItems: 'center', gap: 6, paddingHorizontal: 6 },
-});
+  divider: { width: 1, height: 36, marginEnd: 2, backgroundColor: colors.outline },
+}));

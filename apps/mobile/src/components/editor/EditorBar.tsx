@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useHasOwnKeys } from '../../hooks/usePosture';
@@ -8,6 +8,7 @@ import { focusRequested } from '../../stores/editor/editorSlice';
 import { createStyleHook } from '../../theme/theme';
 import { KeyboardSwitch } from '../foldable/KeyboardSwitch';
 import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { BarRow } from './BarRow';
 import { ElementTypeButtons } from './ElementTypeButtons';
 import { FindBar } from './FindBar';
@@ -16,11 +17,14 @@ import { HistoryButtons } from './HistoryButtons';
 import { LanguageSwitch } from './LanguageSwitch';
 import { SelectionBar } from './SelectionBar';
 import { SuggestionChips } from './SuggestionChips';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** Wide enough for an unfolded foldable; on a tablet the controls stay below the page. */
 const MAX_BAR_WIDTH = 860;
 
 function KeyboardBar(): ReactElement {
+  const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const elementId = useAppSelector(state => state.editor.selection.elementId);
   const hasSelectedText = useAppSelector(
     ({ editor }) => editor.selection.start < editor.selection.end,
@@ -35,6 +39,9 @@ function KeyboardBar(): ReactElement {
           <>
             <KeyboardSwitch />
             <HistoryButtons />
+            {isShortWindow && (
+              <IconButton icon="checkmark" label={t('actions.done')} onPress={Keyboard.dismiss} />
+            )}
           </>
         }
       >
@@ -53,7 +60,7 @@ function ReadingBar(): ReactElement {
     <BarRow trailing={<HistoryButtons />}>
       <Chip
         tone="accent"
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('write')}
         onPress={() => dispatch(focusRequested())}
       />
@@ -73,10 +80,11 @@ export function EditorBar(): ReactElement {
   const styles = useStyles();
   const mode = useAppSelector(state => state.editor.mode);
   const hasOwnKeys = useHasOwnKeys();
+  const isShortWindow = useIsShortWindow();
   const Bar = BARS[hasOwnKeys && mode === 'reading' ? 'writing' : mode];
   return (
     <View role="toolbar" style={styles.bar}>
-      <View style={styles.column}>
+      <View style={[styles.column, isShortWindow && styles.singleRow]}>
         <Bar />
       </View>
     </View>
@@ -86,4 +94,5 @@ export function EditorBar(): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.outline },
   column: { width: '100%', maxWidth: MAX_BAR_WIDTH, alignSelf: 'center' },
+  singleRow: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -12,6 +12,7 @@ import { EditorBar } from './EditorBar';
 import { EditorHeader } from './EditorHeader';
 import { EditorSheets } from './EditorSheets';
 import { ElementList } from './ElementList';
+import { useIsShortWindow } from './useIsShortWindow';
 
 function FallbackNotice(): ReactElement | null {
   const { t } = useTranslation(['editor', 'common']);
@@ -32,8 +33,12 @@ function FallbackNotice(): ReactElement | null {
 }
 
 export function EditorPane(): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const hidesHeader = useAppSelector(
+    ({ editor }) => isShortWindow && (editor.mode === 'writing' || editor.mode === 'finding'),
+  );
   return (
-    <Screen isWide layout="fixed" header={<EditorHeader />}>
+    <Screen isWide layout="fixed" header={!hidesHeader && <EditorHeader />}>
       <SaveFailureBanner style={styles.banner} />
       <FallbackNotice />
       <ElementList />

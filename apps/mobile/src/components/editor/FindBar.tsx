@@ -18,7 +18,8 @@ import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { TextField } from '../ui/TextField';
-import { BarRow } from './BarRow';
+import { BAR_ROW_LAYOUT, BarRow } from './BarRow';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function FindBar(): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
@@ -27,6 +28,7 @@ export function FindBar(): ReactElement {
   const matchCount = useAppSelector(state => selectMatches(state).length);
   const matchNumber = Math.min(useAppSelector(selectCurrentMatchIndex) + 1, matchCount);
   const [replacement, setReplacement] = useState('');
+  const isShortWindow = useIsShortWindow();
   const hasNoMatch = matchCount === 0;
   const finishFinding = (): void => void dispatch(readingStarted());
   useBackButton(finishFinding);
@@ -47,6 +49,20 @@ export function FindBar(): ReactElement {
       {t('find.position', { number: matchNumber, total: matchCount })}
     </AppText>
   );
+
+  const replacementField = (
+    <TextField
+      isLabelInline
+      icon="swap-horizontal-outline"
+      autoCapitalize="none"
+      autoCorrect={false}
+      label={t('find.replacement')}
+      value={replacement}
+      onChangeText={setReplacement}
+      style={isShortWindow ? styles.stripField : styles.field}
+    />
+  );
+  const doneChip = <Chip tone="accent" label={t('common:actions.done')} onPress={finishFinding} />;
 
   return (
     <>
@@ -74,20 +90,14 @@ export function FindBar(): ReactElement {
           onPress={() => dispatch(moveToMatch(1))}
         />
       </View>
-      <View style={styles.row}>
-        <TextField
-          isLabelInline
-          icon="swap-horizontal-outline"
-          autoCapitalize="none"
-          autoCorrect={false}
-          label={t('find.replacement')}
-          value={replacement}
-          onChangeText={setReplacement}
-          style={styles.field}
-        />
-        <Chip tone="accent" label={t('common:actions.done')} onPress={finishFinding} />
-      </View>
-      <BarRow>
+      {!isShortWindow && (
+        <View style={styles.row}>
+          {replacementField}
+          {doneChip}
+        </View>
+      )}
+      <BarRow trailing={isShortWindow && doneChip}>
+        {isShortWindow && replacementField}
         <Chip
           role="checkbox"
           icon={search.matchesWholeWord ? 'checkbox' : 'square-outline'}
@@ -114,11 +124,12 @@ export function FindBar(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
+    ...BAR_ROW_LAYOUT,
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   field: { flex: 1, marginEnd: SPACING.sm },
+  stripField: { width: 170 },
   counter: { paddingEnd: SPACING.md },
 });

@@ -221,6 +221,24 @@ it('keeps the caret through switching apps and rotating', async () => {
   expect(getElementPairs(store)).toEqual([['action', 'He never runs.']]);
 });
 
+describe('on a phone in landscape', () => {
+  beforeEach(async () => {
+    await renderAction();
+    setScreenSize({ width: 844, height: 390 });
+  });
+
+  it('the header is hidden during writing', () => {
+    expect(screen.queryByRole('button', { name: 'Tools' })).toBeNull();
+  });
+
+  it('Done shows the header again', async () => {
+    await press('Done');
+    await advanceTime(200);
+
+    expect(screen.getByRole('button', { name: 'Tools' })).toBeOnTheScreen();
+  });
+});
+
 it('gives the focused row an item type that no other row has', async () => {
   await renderAction();
 
