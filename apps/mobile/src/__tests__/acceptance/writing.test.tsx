@@ -41,6 +41,15 @@ describe('a new English script', () => {
     expect(getFocusedInputProps()).toMatchObject({ 'aria-label': 'Heading text', value: 'INT. ' });
   });
 
+  it('shows a hint until the heading is finished', async () => {
+    await createScript();
+    expect(screen.getByText(/^Name the location/)).toBeOnTheScreen();
+
+    await typeKeys('BAR\n');
+
+    expect(screen.queryByText(/^Name the location/)).toBeNull();
+  });
+
   it('is in the Library with its heading after the app is killed', async () => {
     const { services } = await createScript();
     await typeKeys('KITCHEN - NIGHT');

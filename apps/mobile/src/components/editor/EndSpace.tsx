@@ -1,12 +1,13 @@
-import { SIZES } from '@fanoos/design-tokens';
+import { SIZES, SPACING } from '@fanoos/design-tokens';
 import { getEndPosition } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { focusRequested, selectionChanged } from '../../stores/editor/editorSlice';
 import { selectDocument } from '../../stores/openScript/openScriptSelectors';
+import { AppText } from '../ui/AppText';
 
 /** How much of the script's end stays in view when the list is scrolled as far as it goes. */
 const VISIBLE_END_HEIGHT = 96;
@@ -15,6 +16,11 @@ const VISIBLE_END_HEIGHT = 96;
 export function EndSpace({ viewportHeight }: { viewportHeight: number }): ReactElement {
   const { t } = useTranslation('editor');
   const store = useAppStore();
+  const isNewScript = useAppSelector(state => {
+    const { elements } = selectDocument(state);
+    return elements.length === 1 && elements[0]?.type === 'heading';
+  });
+  const hint = isNewScript ? t('firstSceneHint') : undefined;
   const height = Math.max(viewportHeight - VISIBLE_END_HEIGHT, SIZES.touchTarget);
 
   const writeAtEnd = (): void => {
@@ -26,6 +32,22 @@ export function EndSpace({ viewportHeight }: { viewportHeight: number }): ReactE
   };
 
   return (
-    <Pressable role="button" aria-label={t('writeAtEnd')} onPress={writeAtEnd} style={{ height }} />
+    <Pressable
+      role="button"
+      aria-label={t('writeAtEnd')}
+      accessibilityHint={hint}
+      onPress={writeAtEnd}
+      style={{ height }}
+    >
+      {hint && (
+        <AppText variant="caption" color="tertiaryText" align="center" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { alignSelf: 'center', maxWidth: 280, marginTop: SPACING.xxl },
+});
