@@ -95,3 +95,10 @@ test('damaged script', async ({ app, page, captureScreen }) => {
   await app.openScript(title);
   await captureScreen('editor-recovered');
 });
+
+test('rendering error', async ({ app, page, captureScreen }) => {
+  await app.openSample();
+  await page.evaluate(() => fanoosDev.store.dispatch({ type: 'openScript/analyzed', payload: {} }));
+  await app.getControl('crash.action').waitFor();
+  await captureScreen('editor-crashed');
+});
