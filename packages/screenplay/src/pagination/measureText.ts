@@ -15,8 +15,9 @@ export interface TextFont {
 export interface FontMetrics extends TextFont {
   /** The advance in points of a character outside the proportional typefaces. */
   cellWidth: number;
-  /** The joining type of each UTF-16 unit; filled on first use. */
-  joiningTypes: Uint8Array;
+  /** By UTF-16 unit, the closest link that it allows on each side; filled on first use. */
+  previousLinks: Uint8Array;
+  nextLinks: Uint8Array;
   /** `MAX_FORM_COUNT` advances in points for each glyph id. */
   advances: Float32Array;
 }
@@ -36,17 +37,19 @@ const GLYPH_COUNT = LIGATURE_ID_OFFSET + ARABIC_BLOCK_END;
 /** An id that no glyph has, so its advances stay 0. */
 const NO_GLYPH_ID = LIGATURE_ID_OFFSET;
 
-const LAM_CODE_UNIT = 0x644;
+const LAM = '\u0644';
+const ALEF_PATTERN = /[\u0622\u0623\u0625\u0627]/;
 const MAX_FORM_COUNT = 4;
 /** The distance in a table entry from a form to the same form joined to the next letter. */
 const JOINED_FORM_OFFSET = 2;
 
-/** Joining types. Bit 0 is set if a letter joins the previous one, and bit 1 if it joins the next. */
-const NON_JOINING = 0b00;
-const RIGHT_JOINING = 0b01;
-const DUAL_JOINING = 0b11;
+/** Links between letters. The bitwise AND of two is the looser one, and needs no branch. */
+const UNLINKED = 0b00;
+const JOINED = 0b01;
+const LIGATED = 0b11;
+/** Further values of `previousLinks`. Letters link across a transparent character. */
 const TRANSPARENT = 4;
-const UNMEASURED = 8;
+const UNMEASURED = 5;
 
 const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
 /** East Asian characters. An emoji is as wide because it has two UTF-16 units. */
@@ -57,7 +60,8 @@ export function createFontMetrics({ typeface, weight }: TextFont, cellWidth: num
     typeface,
     weight,
     cellWidth,
-    joiningTypes: new Uint8Array(LIGATURE_ID_OFFSET).fill(UNMEASURED),
+    previousLinks: new Uint8Array(LIGATURE_ID_OFFSET).fill(UNMEASURED),
+    nextLinks: new Uint8Array(LIGATURE_ID_OFFSET),
     advances: new Float32Array(GLYPH_COUNT * MAX_FORM_COUNT),
   };
 }
@@ -77,6 +81,8 @@ function findTableAdvances(characters: string, font: TextFont): number[] | undef
 
 /** A mark has no width. Outside Devanagari it also has no form, so that letters join across it. */
 function computeAdvances(character: string, metrics: FontMetrics): number[] {
+  // A newline fits on no line, and so ends its own.
+  if (character === '\n') return [Infinity];
   if (ZERO_WIDTH_PATTERN.test(character)) {
     return selectTypeface(character.charCodeAt(0), 'latin') === 'devanagari' ? [0] : [];
   }
@@ -84,27 +90,26 @@ function computeAdvances(character: string, metrics: FontMetrics): number[] {
   return findTableAdvances(character, metrics) ?? [cellCount * metrics.cellWidth];
 }
 
-function getJoiningType(formCount: number): number {
-  if (formCount === 0) return TRANSPARENT;
-  if (formCount === 1) return NON_JOINING;
-  return formCount === MAX_FORM_COUNT ? DUAL_JOINING : RIGHT_JOINING;
-}
-
-function isAlef(codeUnit: number): boolean {
-  return codeUnit === 0x622 || codeUnit === 0x623 || codeUnit === 0x625 || codeUnit === 0x627;
-}
-
 function measureGlyphs(text: string, metrics: FontMetrics): void {
+  const { previousLinks, nextLinks } = metrics;
   for (const character of text.split('')) {
     const codeUnit = character.charCodeAt(0);
-    if (metrics.joiningTypes[codeUnit] !== UNMEASURED) continue;
+    if (previousLinks[codeUnit] !== UNMEASURED) continue;
+
     const advances = computeAdvances(character, metrics);
     metrics.advances.set(advances, codeUnit * MAX_FORM_COUNT);
-    metrics.joiningTypes[codeUnit] = getJoiningType(advances.length);
+    previousLinks[codeUnit] = advances.length > 1 ? JOINED : UNLINKED;
+    nextLinks[codeUnit] = advances.length === MAX_FORM_COUNT ? JOINED : UNLINKED;
 
-    if (!isAlef(codeUnit)) continue;
-    const ligatureAdvances = computeAdvances(String.fromCharCode(LAM_CODE_UNIT, codeUnit), metrics);
-    metrics.advances.set(ligatureAdvances, (LIGATURE_ID_OFFSET + codeUnit) * MAX_FORM_COUNT);
+    if (advances.length === 0) {
+      previousLinks[codeUnit] = TRANSPARENT;
+    } else if (character === LAM) {
+      nextLinks[codeUnit] = LIGATED;
+    } else if (ALEF_PATTERN.test(character)) {
+      previousLinks[codeUnit] = LIGATED;
+      const ligatureIndex = (LIGATURE_ID_OFFSET + codeUnit) * MAX_FORM_COUNT;
+      metrics.advances.set(computeAdvances(LAM + character, metrics), ligatureIndex);
+    }
   }
 }
 
@@ -115,42 +120,37 @@ function findShapedFitEnd(
   width: number,
   metrics: FontMetrics,
 ): number {
-  const { advances, joiningTypes } = metrics;
+  const { advances, previousLinks, nextLinks } = metrics;
   const { length } = text;
   let usedWidth = 0;
   // A glyph's form depends on the next letter, so the glyph is added once that letter is read.
-  let glyphId = NO_GLYPH_ID;
   let glyphStart = start;
-  // These flags are 0 or 1, because arithmetic on them is faster than unpredictable branches.
-  let joinsPrevious = 0;
-  let canJoinNext = 0;
+  let advanceIndex = NO_GLYPH_ID * MAX_FORM_COUNT;
+  let offeredLink = UNLINKED;
 
   for (let offset = start; offset < length; offset += 1) {
     const nextUnit = text.charCodeAt(offset);
-    const nextType = joiningTypes[nextUnit] ?? NON_JOINING;
-    if (nextType >= TRANSPARENT) {
-      if (nextType === TRANSPARENT) continue;
+    const acceptedLink = previousLinks[nextUnit] ?? UNLINKED;
+    if (acceptedLink >= TRANSPARENT) {
+      if (acceptedLink === TRANSPARENT) continue;
       measureGlyphs(text, metrics);
       return findShapedFitEnd(text, start, width, metrics);
     }
-    if (glyphId === LAM_CODE_UNIT && isAlef(nextUnit)) {
-      glyphId = LIGATURE_ID_OFFSET + nextUnit;
-      canJoinNext = 0;
+
+    const link = offeredLink & acceptedLink;
+    offeredLink = nextLinks[nextUnit] ?? UNLINKED;
+    if (link === LIGATED) {
+      const lamForm = advanceIndex % MAX_FORM_COUNT;
+      advanceIndex = (LIGATURE_ID_OFFSET + nextUnit) * MAX_FORM_COUNT + lamForm;
       continue;
     }
 
-    const joinsNext = canJoinNext & nextType;
-    const form = joinsPrevious + joinsNext * JOINED_FORM_OFFSET;
-    usedWidth += advances[glyphId * MAX_FORM_COUNT + form] ?? 0;
+    usedWidth += advances[advanceIndex + link * JOINED_FORM_OFFSET] ?? 0;
     if (usedWidth >= width) return glyphStart;
-
-    glyphId = nextUnit;
     glyphStart = offset;
-    joinsPrevious = joinsNext;
-    canJoinNext = nextType >> 1;
+    advanceIndex = nextUnit * MAX_FORM_COUNT + link;
   }
-  usedWidth += advances[glyphId * MAX_FORM_COUNT + joinsPrevious] ?? 0;
-  return usedWidth >= width ? glyphStart : length;
+  return usedWidth + (advances[advanceIndex] ?? 0) >= width ? glyphStart : length;
 }
 
 /** Returns the end offset of the longest run of `text` from `start` that is under `width` points. */
@@ -160,14 +160,13 @@ export function findMeasuredFitEnd(
   width: number,
   metrics: FontMetrics,
 ): number {
-  const { advances, joiningTypes } = metrics;
+  const { advances, previousLinks } = metrics;
   const { length } = text;
   let usedWidth = 0;
   for (let offset = start; offset < length; offset += 1) {
     const codeUnit = text.charCodeAt(offset);
     // Adding up advances is enough while every glyph has a single form.
-    if (joiningTypes[codeUnit] !== NON_JOINING)
-      return findShapedFitEnd(text, start, width, metrics);
+    if (previousLinks[codeUnit] !== UNLINKED) return findShapedFitEnd(text, start, width, metrics);
     usedWidth += advances[codeUnit * MAX_FORM_COUNT] ?? 0;
     if (usedWidth >= width) return offset;
   }

@@ -27,9 +27,14 @@ function alignEntries(
 /** Returns a cache that holds the elements which `document` shares with the one before it. */
 export function prepareWrapCache({ script, elements }: ScriptDocument): WrapCache {
   const { paragraphStyles } = script.pageLayout;
-  if (latestCache?.paragraphStyles !== paragraphStyles) {
-    latestCache = { paragraphStyles, typeFormats: new Map(), wrappedElements: [] };
+  if (latestCache?.paragraphStyles === paragraphStyles) {
+    latestCache.wrappedElements = alignEntries(latestCache.wrappedElements, elements);
+  } else {
+    latestCache = {
+      paragraphStyles,
+      typeFormats: new Map(),
+      wrappedElements: new Array(elements.length),
+    };
   }
-  latestCache.wrappedElements = alignEntries(latestCache.wrappedElements, elements);
   return latestCache;
 }

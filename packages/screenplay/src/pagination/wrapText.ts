@@ -22,7 +22,7 @@ const SPACE = 0x20;
 const HYPHEN = 0x2d;
 
 /** Matches anything but Latin, Cyrillic and punctuation, each of which fills exactly one cell. */
-const IRREGULAR_WIDTH_PATTERN = /[^\t\n -\u02ff\u0400-\u0482\u2010-\u2027]/;
+const IRREGULAR_WIDTH_PATTERN = /[^\t -\u02ff\u0400-\u0482\u2010-\u2027]/;
 const PROPORTIONAL_SCRIPT_PATTERN = /[\u0600-\u097f\ufb50-\ufdff\ufe70-\ufefc]/;
 /** Marks, joiners, emoji skin tones and the second half of a surrogate pair. */
 const CLUSTER_EXTENDER_PATTERN = /^(?:[\p{M}\p{Emoji_Modifier}\p{Cs}]|\u200c|\u200d)/u;
@@ -33,10 +33,17 @@ const MONOSPACE_METRICS = createFontMetrics(
   { typeface: 'latin', weight: 'regular' },
   FINAL_DRAFT_CELL_WIDTH,
 );
-const printedMetrics: Record<TextFont['weight'], Partial<Record<Typeface, FontMetrics>>> = {
-  regular: {},
-  bold: {},
-};
+const regularMetrics = new Map<Typeface, FontMetrics>();
+const boldMetrics = new Map<Typeface, FontMetrics>();
+
+function getPrintedMetrics(font: TextFont): FontMetrics {
+  const metricsByTypeface = font.weight === 'bold' ? boldMetrics : regularMetrics;
+  const knownMetrics = metricsByTypeface.get(font.typeface);
+  if (knownMetrics) return knownMetrics;
+  const metrics = createFontMetrics(font, PRINTED_CELL_WIDTH);
+  metricsByTypeface.set(font.typeface, metrics);
+  return metrics;
+}
 
 /** Whether any of `text` prints in the Arabic or Devanagari typeface. */
 export function usesProportionalTypeface(text: string, primaryTypeface: Typeface): boolean {
@@ -46,11 +53,9 @@ export function usesProportionalTypeface(text: string, primaryTypeface: Typeface
 /** Returns null when every character of `text` fills one cell, so that counting is enough. */
 function getFontMetrics(text: string, font: TextFont): FontMetrics | null {
   if (!isProportional(font.typeface) && !IRREGULAR_WIDTH_PATTERN.test(text)) return null;
-  if (!usesProportionalTypeface(text, font.typeface)) return MONOSPACE_METRICS;
-  return (printedMetrics[font.weight][font.typeface] ??= createFontMetrics(
-    font,
-    PRINTED_CELL_WIDTH,
-  ));
+  return usesProportionalTypeface(text, font.typeface)
+    ? getPrintedMetrics(font)
+    : MONOSPACE_METRICS;
 }
 
 function skipHangingCharacters(text: string, fitEnd: number): number {
@@ -87,24 +92,19 @@ function findLineEnd(text: string, start: number, fitEnd: number): number {
  */
 export function wrapText(text: string, options: WrapOptions, startOffset = 0): number[] {
   const metrics = getFontMetrics(text, options);
+  const { length } = text;
   const lineEnds: number[] = [];
   let start = startOffset;
-  let newlineOffset = text.indexOf('\n', start);
   do {
     const width = start === 0 ? options.firstLineWidth : options.width;
     const fitEnd = metrics
       ? findMeasuredFitEnd(text, start, width, metrics)
       : start + Math.ceil(width / FINAL_DRAFT_CELL_WIDTH) - 1;
-    if (newlineOffset !== -1 && newlineOffset <= fitEnd) {
-      start = newlineOffset + 1;
-    } else {
-      start = fitEnd >= text.length ? text.length : findLineEnd(text, start, fitEnd);
-    }
+    start = fitEnd >= length ? length : findLineEnd(text, start, fitEnd);
     // Most elements have one line and need no growing array.
-    if (start === text.length && lineEnds.length === 0) return [start];
+    if (start === length && lineEnds.length === 0) return [start];
     lineEnds.push(start);
-    if (newlineOffset !== -1 && newlineOffset < start) newlineOffset = text.indexOf('\n', start);
-  } while (start < text.length);
+  } while (start < length);
   // The result is cached for each element, and a copy has no spare capacity.
   return lineEnds.slice();
 }
