@@ -32,11 +32,10 @@ export interface ParsedScript {
 
 /** Trims the text, except for the indentation of an action, and fits the emphasis to it. */
 export function createParagraph(type: ElementType, source: StyledText): ParsedParagraph {
-  const indentedText = source.text.trimEnd();
-  const text = type === 'action' ? indentedText : indentedText.trimStart();
+  const text = type === 'action' ? source.text.trimEnd() : source.text.trim();
   const paragraph: ParsedParagraph = { id: '', type, text, lang: 'en', revisionMark: null };
   if (source.emphasisRanges.length === 0) return paragraph;
-  const shift = indentedText.length - text.length;
+  const shift = source.text.trimEnd().length - text.length;
   const emphasisRanges = normalizeEmphasisRanges(
     source.emphasisRanges.map(({ style, start, end }) => ({
       style,

@@ -57,7 +57,13 @@ function endsWithUnescaped(markup: string, character: string): boolean {
   return markup.endsWith(character) && markup.replace(/\\./g, ' ').endsWith(character);
 }
 
-function appendSpeech(body: FountainBody, cueMarkup: string, lines: string[]): void {
+/** Appends the speech whose cue is at `cueIndex` and returns the index of the line after it. */
+function parseSpeech(
+  body: FountainBody,
+  lines: string[],
+  cueIndex: number,
+  cueMarkup: string,
+): number {
   const isDualDialogue = endsWithUnescaped(cueMarkup, '^');
   const cue = appendParagraph(
     body,
@@ -67,7 +73,9 @@ function appendSpeech(body: FountainBody, cueMarkup: string, lines: string[]): v
   if (isDualDialogue) cue.isDualDialogue = true;
 
   let dialogue = '';
-  for (const rawLine of lines) {
+  let endIndex = cueIndex + 1;
+  for (let rawLine = lines[endIndex]; rawLine; rawLine = lines[endIndex]) {
+    endIndex += 1;
     const line = rawLine.trim();
     if (rawLine !== CONNECTOR_LINE && !isParentheticalLine(line)) {
       dialogue += dialogue === '' ? convertLyric(line) : `\n${convertLyric(line)}`;
@@ -78,6 +86,7 @@ function appendSpeech(body: FountainBody, cueMarkup: string, lines: string[]): v
     dialogue = '';
   }
   appendParagraph(body, 'dialogue', dialogue);
+  return endIndex;
 }
 
 /** Lyrics have no element type, so they become italic text. */
@@ -118,7 +127,7 @@ function readActionLine(rawLine = ''): string {
 function parseAction(body: FountainBody, lines: string[], startIndex: number): number {
   let markup = readActionLine(lines[startIndex]);
   let endIndex = startIndex + 1;
-  while (endIndex < lines.length && !STANDALONE_LINE_PATTERN.test(lines[endIndex] ?? '')) {
+  while (lines[endIndex] && !STANDALONE_LINE_PATTERN.test(lines[endIndex] ?? '')) {
     markup += `\n${readActionLine(lines[endIndex])}`;
     endIndex += 1;
   }
@@ -126,25 +135,24 @@ function parseAction(body: FountainBody, lines: string[], startIndex: number): n
   return endIndex;
 }
 
-/** Appends the paragraphs of one block, which is a run of lines between empty lines. */
-export function parseBlock(body: FountainBody, lines: string[]): void {
-  let index = 0;
-  while (index < lines.length) {
-    const line = (lines[index] ?? '').trim();
-    const isLastLine = index === lines.length - 1;
+/** Appends the paragraphs from `startIndex` to the next empty line, and returns that line's index. */
+export function parseBlock(body: FountainBody, lines: string[], startIndex: number): number {
+  let index = startIndex;
+  for (let rawLine = lines[index]; rawLine; rawLine = lines[index]) {
+    const line = rawLine.trim();
+    const isLastLine = !lines[index + 1];
+
     if (line.startsWith('@')) {
-      appendSpeech(body, line.slice(1), lines.slice(index + 1));
-      return;
-    }
-    if (line.startsWith('!')) {
+      index = parseSpeech(body, lines, index, line.slice(1));
+    } else if (line.startsWith('!')) {
       index = parseAction(body, lines, index);
     } else if (line === '' || parseSingleLine(body, line, isLastLine)) {
       index += 1;
     } else if (!isLastLine && !line.startsWith('~') && isCueLine(line)) {
-      appendSpeech(body, line, lines.slice(index + 1));
-      return;
+      index = parseSpeech(body, lines, index, line);
     } else {
       index = parseAction(body, lines, index);
     }
   }
+  return index;
 }

@@ -15,9 +15,7 @@ function parseBody({ lines, notes }: SourceLines, startLineIndex: number): Fount
   let noteIndex = 0;
   let blockStart = startLineIndex;
   while (blockStart <= lines.length) {
-    let blockEnd = blockStart;
-    while (blockEnd < lines.length && lines[blockEnd] !== '') blockEnd += 1;
-    parseBlock(body, lines.slice(blockStart, blockEnd));
+    const blockEnd = parseBlock(body, lines, blockStart);
     for (let note = notes[noteIndex]; note && note.lineIndex <= blockEnd; note = notes[noteIndex]) {
       appendNote(body, note.text);
       noteIndex += 1;
