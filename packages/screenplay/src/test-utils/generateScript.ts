@@ -90,6 +90,5 @@ export function generateScript({
   const document = buildDocument(candidates, { language });
   const overflowId = paginateScript(document).pageBreaks[pageCount - 1]?.elementId;
   const endIndex = candidates.findIndex(element => element.id === overflowId);
-  // The copies are absent from the paginator's cache, as in a script that was just opened.
-  return { ...document, elements: candidates.slice(0, endIndex).map(element => ({ ...element })) };
+  return { ...document, elements: candidates.slice(0, endIndex) };
 }
