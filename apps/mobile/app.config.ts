@@ -7,6 +7,7 @@ import type { ExpoConfig } from 'expo/config';
 import { ANDROID_FILE_INTENT_FILTERS, IOS_FILE_TYPE_ENTRIES } from './plugins/scriptFileTypes';
 import { withFoldableActivity } from './plugins/withFoldableActivity';
 import { withScriptBackup } from './plugins/withScriptBackup';
+import { withSingleUseLaunchUrl } from './plugins/withSingleUseLaunchUrl';
 import { withStorageSize } from './plugins/withStorageSize';
 import { resources } from './src/i18n/resources';
 
@@ -88,4 +89,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withFoldableActivity(withScriptBackup(withStorageSize(config)));
+export default withFoldableActivity(
+  withScriptBackup(withSingleUseLaunchUrl(withStorageSize(config))),
+);

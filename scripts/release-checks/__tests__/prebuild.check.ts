@@ -49,6 +49,12 @@ describe('the generated Android project', () => {
     expect(readManifest()).toMatch(/android:configChanges="[^"]*density/);
   });
 
+  it('drops the URL of a relaunch before React Native reads it', () => {
+    expect(readOutput('android/app/src/main/java/app/fanoos/writer/MainActivity.kt')).toMatch(
+      /LAUNCHED_FROM_HISTORY.* intent\.data = null\s+super\.onCreate\(/,
+    );
+  });
+
   it('raises the size of the storage database', () => {
     expect(readOutput('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=4096');
   });
