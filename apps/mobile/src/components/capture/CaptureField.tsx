@@ -34,6 +34,7 @@ export function CaptureField({
       <TextField
         autoFocus
         multiline
+        scrollEnabled
         isLabelInline
         variant="lead"
         label={t('field')}

@@ -31,8 +31,6 @@ function TitlePageField({ name }: { name: keyof TitlePage }): ReactElement {
       label={t(`setup.fields.${name}`)}
       value={typedText ?? isolateText(text, direction)}
       multiline={isMultiline}
-      // iOS leaves a multiline input under the keyboard unless its own scrolling is off.
-      scrollEnabled={false}
       autoCapitalize={name === 'title' || name === 'author' ? 'words' : 'sentences'}
       onChangeText={changeText}
       onBlur={() => setTypedText(null)}

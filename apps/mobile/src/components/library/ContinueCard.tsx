@@ -1,4 +1,5 @@
 import { RADII, SPACING } from '@fanoos/design-tokens';
+import type { TextAlign } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { useInterfaceLanguage } from '../../hooks/useInterfaceLanguage';
 import type { ScriptSummary } from '../../services/scripts/scriptSummary';
 import { getContinueCaption } from '../../services/widget/widgetContent';
 import { createStyleHook, useTheme } from '../../theme/theme';
-import type { TextAlign } from '../script/scriptGeometry';
 import { QUOTE_SCALE, ScriptQuote } from '../script/ScriptQuote';
 import { ScriptText } from '../script/ScriptText';
 import { AppText } from '../ui/AppText';

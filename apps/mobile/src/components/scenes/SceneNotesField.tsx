@@ -16,8 +16,6 @@ export function SceneNotesField({ sceneId }: { sceneId: string }): ReactElement 
   return (
     <TextField
       multiline
-      // iOS leaves a multiline input under the keyboard unless its own scrolling is off.
-      scrollEnabled={false}
       label={t('panel.notes')}
       placeholder={t('panel.notesPlaceholder')}
       value={notes}

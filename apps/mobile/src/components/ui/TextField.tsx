@@ -83,6 +83,8 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}>
         {icon && <Icon name={icon} size={18} color="tertiaryText" />}
         <Input
+          // iOS leaves a multiline input under the keyboard unless its own scrolling is off.
+          scrollEnabled={false}
           {...inputProps}
           ref={(input?: TextInput | null) => {
             if (inputRef) inputRef.current = input ?? null;
