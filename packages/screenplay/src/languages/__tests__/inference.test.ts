@@ -21,6 +21,10 @@ describe('inferElementLanguage', () => {
     expect(inferElementLanguage('He runs.', 'ar')).toBe('en');
   });
 
+  it('reads an accented letter alone as Latin', () => {
+    expect(inferElementLanguage('É.', 'ar')).toBe('en');
+  });
+
   it('gives text without letters the default language', () => {
     expect(inferElementLanguage('...', 'ar')).toBe('ar');
   });

@@ -33,6 +33,14 @@ describe('wrapText', () => {
     expect(wrapLines('One\n\nTwo', TEN_CHARACTER_WIDTH)).toEqual(['One\n', '\n', 'Two']);
   });
 
+  it('keeps the newline after a full line on that line', () => {
+    expect(wrapLines('He runs to\nit', TEN_CHARACTER_WIDTH)).toEqual(['He runs to\n', 'it']);
+  });
+
+  it('breaks Arabic at a newline', () => {
+    expect(wrapLines('لا\nنعم', TEN_CHARACTER_WIDTH, 'arabic')).toEqual(['لا\n', 'نعم']);
+  });
+
   it('gives empty text one line', () => {
     expect(wrapLines('', TEN_CHARACTER_WIDTH)).toEqual(['']);
   });
