@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../src/services/storage/keyValueStorage
 
 export const STORAGE_FAULTS = ['none', 'slow', 'full', 'unavailable'] as const;
 
-export type StorageFault = (typeof STORAGE_FAULTS)[number];
+type StorageFault = (typeof STORAGE_FAULTS)[number];
 
 const SLOW_DELAY_MS = 2_000;
 

@@ -4,7 +4,7 @@ import { isSpeechBody } from '../pagination/speeches';
 import { replaceElement } from './elementEdits';
 import { locateElement, type EditResult } from './positions';
 
-export type DualDialogueState = 'paired' | 'unpaired' | 'unavailable';
+type DualDialogueState = 'paired' | 'unpaired' | 'unavailable';
 
 const NO_INDEX = -1;
 

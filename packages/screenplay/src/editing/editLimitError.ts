@@ -1,4 +1,4 @@
-export type EditLimit = 'elementCount' | 'elementLength';
+type EditLimit = 'elementCount' | 'elementLength';
 
 /** Thrown by an edit that would grow the script past a limit. The document is left unchanged. */
 export class EditLimitError extends Error {

@@ -12,7 +12,7 @@ export interface SearchMatch extends TextRange {
   elementIndex: number;
 }
 
-export interface SearchOptions {
+interface SearchOptions {
   matchesWholeWord?: boolean;
 }
 

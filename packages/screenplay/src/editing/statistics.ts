@@ -19,7 +19,7 @@ const LIGHTING_BY_TIME: Record<TimeTerm, Lighting | null> = {
 
 const WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 
-export interface ScriptStatistics {
+interface ScriptStatistics {
   sceneCount: number;
   wordCount: number;
   /** Each count is a number of speeches. */

@@ -6,7 +6,7 @@ export const MAX_UNDO_DEPTH = 200;
 const TYPING_PAUSE_MS = 1_500;
 const MAX_TYPING_GROUP_MS = 10_000;
 
-export interface UndoSnapshot {
+interface UndoSnapshot {
   elements: ScriptElement[];
   caret: Position;
 }
@@ -28,7 +28,7 @@ export interface UndoHistory {
   typingGroup: TypingGroup | null;
 }
 
-export interface UndoResult {
+interface UndoResult {
   history: UndoHistory;
   snapshot: UndoSnapshot;
 }

@@ -3,7 +3,7 @@ const EXTENSION_PATTERN = /\([^()]*\)?/g;
 /** Arabic cues can mark a voice-over with this abbreviation before the name. */
 const ARABIC_VOICE_OVER_PREFIX = 'ص.';
 
-export interface ParsedCue {
+interface ParsedCue {
   /** As typed, without surrounding spaces. */
   name: string;
   /** As typed, with their parentheses. */

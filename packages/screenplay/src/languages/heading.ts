@@ -18,13 +18,13 @@ const FIELD_SEPARATOR = /(\s[/–—-]{1,3}\s?|[–—-]{1,3}\s|[–—]|--|[.,]
 
 const BRACKETED_REMARK = /[([][^()[\]]*[)\]]?/g;
 
-export interface HeadingPrefix {
+interface HeadingPrefix {
   setting: SettingTerm;
   /** The offset at which the location starts. */
   length: number;
 }
 
-export interface ParsedHeading {
+interface ParsedHeading {
   setting: SettingTerm | null;
   /** As typed; empty when the heading names none. */
   location: string;

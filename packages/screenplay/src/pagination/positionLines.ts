@@ -5,7 +5,7 @@ import { isSpeechType } from '../languages/defaultLanguage';
 import { getDirection, type Direction } from '../languages/language';
 import { recognizeTerm } from '../languages/termRecognition';
 import { getTerm } from '../languages/terms';
-import { getFragmentGap, type Block, type Fragment } from './blocks';
+import { getFragmentGap, type Fragment } from './blocks';
 import type { PageGeometry } from './pageGeometry';
 import type { Page } from './paginateScript';
 

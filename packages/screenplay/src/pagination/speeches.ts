@@ -1,6 +1,6 @@
 import type { ScriptElement } from '../document/element';
 
-export interface DualDialogue {
+interface DualDialogue {
   /** The element index of the second cue. */
   secondIndex: number;
   /** The element index after the second speech. */

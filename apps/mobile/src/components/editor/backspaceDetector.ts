@@ -1,7 +1,7 @@
 /** The longest gap between the key event and the change event of one key press. */
 const EVENT_PAIRING_WINDOW_MS = 30;
 
-export interface BackspaceDetector {
+interface BackspaceDetector {
   handleBackspaceKey: (isCaretAtStart: boolean) => void;
   handleDeletion: () => void;
 }

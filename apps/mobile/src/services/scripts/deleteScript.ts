@@ -8,7 +8,7 @@ import { removeRecoveryCopies } from './recoveryCopies';
 const tombstoneSchema = z.object({ scriptId: z.string(), openInviteIds: z.array(z.string()) });
 
 /** Marks a script as deleted until its data is removed and its invites are closed. */
-export type Tombstone = z.infer<typeof tombstoneSchema>;
+type Tombstone = z.infer<typeof tombstoneSchema>;
 
 export function writeTombstone({ records }: ServiceContext, tombstone: Tombstone): Promise<void> {
   return records.writeSummary(getTombstoneKey(tombstone.scriptId), tombstone);

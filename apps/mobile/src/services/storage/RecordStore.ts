@@ -28,7 +28,7 @@ export interface StoredRecord<Body> {
   isFallback: boolean;
 }
 
-export interface RecordSummary<Summary> {
+interface RecordSummary<Summary> {
   key: string;
   /** Null when the pointer holds no readable summary. */
   summary: Summary | null;

@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in order. A failure reaches only its caller. */
 export function createSerialQueue(): SerialQueue {

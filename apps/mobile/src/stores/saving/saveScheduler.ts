@@ -7,7 +7,7 @@ const RETRY_DELAY_MS = 3_000;
 
 type Timeout = ReturnType<typeof setTimeout> | undefined;
 
-export interface SaveScheduler {
+interface SaveScheduler {
   /** Reports a change. It is saved after a pause, or at the latest after `MAX_DELAY_MS`. */
   scheduleSave: () => void;
   /** Saves at once. Resolves to false when the save failed. */

@@ -12,7 +12,7 @@ const settingsSchema = z.object({
   hapticsEnabled: z.boolean(),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
 const initialState: Settings = {
   theme: 'system',

@@ -25,7 +25,7 @@ const PAGE_COLORS: Record<RevisionColor, string> = {
 /** A revision set has no date field, so the date ends its name. */
 const TRAILING_DATE_PATTERN = / (\d{4}-\d\d-\d\d)$/;
 
-export interface RevisionSets {
+interface RevisionSets {
   /** By the set's `ID` attribute. */
   revisionsBySetId: Map<number, Revision>;
   currentRevision: string | null;

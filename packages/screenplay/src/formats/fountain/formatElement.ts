@@ -4,13 +4,13 @@ import { formatInlineMarkup } from './inlineMarkup';
 import { ENGLISH_HEADING_PATTERN, isHeadingLine, isParentheticalLine } from './lineRules';
 import { CONNECTOR_LINE } from './readSourceLines';
 
-export interface FormattedElement {
+interface FormattedElement {
   markup: string;
   /** Whether Fountain could not hold the text exactly. */
   isAdjusted: boolean;
 }
 
-export interface ElementContext {
+interface ElementContext {
   lockedNumber: string | undefined;
   isFollowedBySpeechBody: boolean;
 }

@@ -23,7 +23,7 @@ const FIELDS_BY_KEY = new Map<string, keyof TitlePage>([
 
 const KEY_PATTERN = /^(\p{L}[\p{L} ]{0,30}):/u;
 
-export interface ParsedTitlePage {
+interface ParsedTitlePage {
   titlePage: TitlePage;
   /** The index of the first line after the title page. */
   endLineIndex: number;
