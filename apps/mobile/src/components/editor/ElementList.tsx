@@ -8,6 +8,7 @@ import { selectCaretIndex, selectOpenScript } from '../../stores/openScript/open
 import { createStyleHook } from '../../theme/theme';
 import { getPageWidth } from '../script/scriptGeometry';
 import { useScriptGeometry } from '../script/useScriptGeometry';
+import { ListCell } from '../ui/ListCell';
 import { ElementRow } from './ElementRow';
 import { EndSpace } from './EndSpace';
 import { SelectableRow } from './SelectableRow';
@@ -86,6 +87,7 @@ export function ElementList(): ReactElement {
     <View onLayout={handleLayout} style={[styles.viewport, geometry.isPage && styles.desk]}>
       {geometry.isPage && <View style={[styles.page, { left: pageInset, right: pageInset }]} />}
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         data={rowIds}
         renderItem={renderRow}

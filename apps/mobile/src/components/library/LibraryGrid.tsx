@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '../ui/ListCell';
 import { COLUMN_GAP, useLibraryColumns } from './useLibraryColumns';
 
 interface LibraryGridProps<Item> {
@@ -27,6 +28,7 @@ export function LibraryGrid<Item extends { id: string }>({
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={row => row.map(item => item.id).join()}
       keyboardShouldPersistTaps="handled"

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectOpenScript } from '../../stores/openScript/openScriptSelectors';
 import type { Note } from '../../stores/review/reviewRecords';
 import { AppText } from '../ui/AppText';
+import { ListCell } from '../ui/ListCell';
 import { SectionLabel } from '../ui/SectionLabel';
 import { NoteCard } from './NoteCard';
 
@@ -25,6 +26,7 @@ export function NoteList({ notes, onShowInScript }: NoteListProps): ReactElement
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={notes}
       keyExtractor={note => note.id}
       contentContainerStyle={styles.content}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/theme';
+import { ListCell } from './ListCell';
 
 interface GroupedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
   items: readonly Item[];
@@ -41,6 +42,7 @@ export function GroupedList<Item>({
   const styles = useStyles();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...listProps}
       data={items}
       keyboardShouldPersistTaps="handled"

@@ -221,6 +221,22 @@ it('keeps the caret through switching apps and rotating', async () => {
   expect(getElementPairs(store)).toEqual([['action', 'He never runs.']]);
 });
 
+it('ignores a layout event that was queued before an element was removed', async () => {
+  await renderAction();
+  await typeKeys('\n');
+  const queuedHandlers = screen.root
+    .findAll(node => node.type === 'View' && node.props.index === 2)
+    .map(cell => cell.props.onLayout);
+
+  await typeKeys('\b');
+  await advanceTime();
+
+  expect(queuedHandlers).toHaveLength(1);
+  expect(() =>
+    act(() => queuedHandlers[0]({ nativeEvent: { layout: { width: 390, height: 60 } } })),
+  ).not.toThrow();
+});
+
 describe('on a phone in landscape', () => {
   beforeEach(async () => {
     await renderAction();

@@ -12,6 +12,7 @@ import { createStyleHook } from '../../../theme/theme';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';
+import { ListCell } from '../../ui/ListCell';
 
 interface BreakdownListProps {
   groups: readonly BreakdownGroup[];
@@ -75,6 +76,7 @@ export function BreakdownList({
   const rows = groups.flatMap(group => [null, ...group.entries].map(entry => ({ group, entry })));
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={({ group, entry }) => entry?.items[0]?.id ?? group.category}
       getItemType={({ entry }) => (entry ? 'entry' : 'heading')}
