@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { API_SERVER } from '../support/apiServer';
-import { BROWSER_OPTIONS, OUTPUT_DIRECTORY, PREVIEW_SERVER } from '../support/previewServer';
+import { BROWSER_OPTIONS, createPreviewServer, OUTPUT_DIRECTORY } from '../support/previewServer';
 
 /** Each size, colour scheme and writing system appears at least once. */
 const VARIANTS = [
@@ -21,7 +21,7 @@ export default defineConfig({
   fullyParallel: true,
   timeout: 120_000,
   use: { ...BROWSER_OPTIONS, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
-  webServer: [PREVIEW_SERVER, API_SERVER],
+  webServer: [createPreviewServer(), API_SERVER],
   projects: VARIANTS.map(([device, width, height, colorScheme, locale]) => ({
     name: `${device}-${colorScheme}-${locale}`,
     use: { viewport: { width, height }, colorScheme, locale },
