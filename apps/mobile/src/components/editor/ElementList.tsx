@@ -15,11 +15,11 @@ import { SelectableRow } from './SelectableRow';
 import { useCaretScrolling } from './useCaretScrolling';
 import { useJumpScrolling } from './useJumpScrolling';
 
-/** Rows shown above the saved position when the editor opens. */
-const CONTEXT_ROW_COUNT = 3;
-
 /** A row and not a footer, because FlashList's `scrollToIndex` never scrolls into its footer. */
 const END_SPACE_ROW_ID = 'end-space';
+
+/** How far beyond the viewport rows are mounted. FlashList's own default varies by platform. */
+const DRAW_DISTANCE = 250;
 
 /** Android has no interactive dismissal. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'android' ? 'on-drag' : 'interactive';
@@ -58,12 +58,9 @@ export function ElementList(): ReactElement {
   const rowIds = useRowIds(focusedElementId);
   const isSelecting = useAppSelector(state => state.editor.mode === 'selecting');
   const Row = isSelecting ? SelectableRow : ElementRow;
-  const [initialIndex] = useState(() =>
-    Math.max(0, selectCaretIndex(store.getState()) - CONTEXT_ROW_COUNT),
-  );
   const listRef = useRef<FlashListRef<string>>(null);
   const revealCaret = useCaretScrolling(listRef);
-  useJumpScrolling(listRef);
+  const { listKey, initialIndex } = useJumpScrolling(listRef);
 
   const renderRow = useCallback(
     ({ item }: { item: string }) =>
@@ -88,11 +85,13 @@ export function ElementList(): ReactElement {
       {geometry.isPage && <View style={[styles.page, { left: pageInset, right: pageInset }]} />}
       <FlashList
         CellRendererComponent={ListCell}
+        key={listKey}
         ref={listRef}
         data={rowIds}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={rowId => getRowType(rowId, focusedElementId)}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialIndex}
         keyboardShouldPersistTaps="always"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
