@@ -14,7 +14,7 @@ export const LINE_HEIGHT = 12;
 /** Arabic and Devanagari marks collide with the next line at `LINE_HEIGHT`. */
 export const TALL_LINE_HEIGHT = 18;
 
-/** A margin holds a page number and a repeated cue, and leaves room for a body. */
+/** A margin holds a page number and a repeated cue, and leaves enough height for a body. */
 const MIN_VERTICAL_MARGIN = 36;
 const MAX_VERTICAL_MARGIN = 216;
 

@@ -9,7 +9,7 @@ import type { IconName } from '../ui/Icon';
 export interface EditorTool {
   icon: IconName;
   label: string;
-  /** A tablet's header shows these first when it has no room for every tool. */
+  /** A tablet's header shows these first when it is too narrow for every tool. */
   isPrimary?: boolean;
   open: () => void;
 }

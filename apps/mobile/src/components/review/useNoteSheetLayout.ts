@@ -11,7 +11,7 @@ const SHEET_FRAME_HEIGHT = 40;
 const MIN_REGULAR_HEIGHT = 600;
 
 interface NoteSheetLayout {
-  /** True when a row of buttons and a quote would leave no room for the note. */
+  /** True when a row of buttons and a quote would leave no height for the note. */
   isCompact: boolean;
   maxHeight: number;
 }

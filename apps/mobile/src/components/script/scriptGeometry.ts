@@ -34,7 +34,7 @@ export interface ScriptGeometry {
   scale: number;
   margin: number;
   textWidth: number;
-  /** True when there is room to draw the script as a centred page with the printed indents. */
+  /** True when the width suffices to draw the script as a centred page with the printed indents. */
   isPage: boolean;
 }
 
