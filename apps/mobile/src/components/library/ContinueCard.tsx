@@ -1,5 +1,5 @@
 import { RADII, SPACING } from '@fanoos/design-tokens';
-import type { TextAlign } from '@fanoos/screenplay';
+import { toTextAlign } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,7 +32,7 @@ export function ContinueCard({ summary, isWide, onPress }: ContinueCardProps): R
   const { title, scene, excerpt } = summary;
   const caption = getContinueCaption(summary, useInterfaceLanguage());
   // A quote stays beside its bar, whatever the script's direction.
-  const textAlign: TextAlign = useTheme().direction === 'rtl' ? 'right' : 'left';
+  const textAlign = toTextAlign('start', useTheme().direction);
   const textProps = isWide ? PAGE_TEXT_PROPS : { ...QUOTE_TEXT_PROPS, textAlign };
 
   const lines = (scene ?? excerpt) && (

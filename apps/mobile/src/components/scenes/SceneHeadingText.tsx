@@ -1,4 +1,4 @@
-import { getDisplayText, type ScriptElement } from '@fanoos/screenplay';
+import { getDisplayText, toTextAlign, type ScriptElement } from '@fanoos/screenplay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ export function SceneHeadingText({ heading, scale }: SceneHeadingTextProps): Rea
       scale={scale}
       numberOfLines={3}
       color={heading.isOmitted ? 'secondaryText' : 'primaryText'}
-      textAlign={direction === 'rtl' ? 'right' : 'left'}
+      textAlign={toTextAlign('start', direction)}
     />
   );
 }
