@@ -1,32 +1,11 @@
 import { EMPTY_PRODUCTION_DATA, parseLantern, WATERMARK } from '@fanoos/screenplay';
-import {
-  buildAction,
-  buildDocument,
-  buildHeading,
-  buildScene,
-} from '@fanoos/screenplay/test-utils';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { buildDocument, buildHeading, buildScene } from '@fanoos/screenplay/test-utils';
+import { screen } from '@testing-library/react-native';
 
-import { unavailableBilling } from '../../services/billing';
-import { selectScript } from '../../stores/openScript/openScriptSelectors';
 import { createTestServices } from '../../test-utils/createTestServices';
+import { listWatermarks, renderExport, TWO_PAGE_SCRIPT } from '../../test-utils/exportSteps';
 import { tapText, typeKeys } from '../../test-utils/fakeKeyboard';
-import {
-  advanceTime,
-  fillField,
-  openScriptRow,
-  openTool,
-  press,
-  renderApp,
-  renderEditor,
-  restartApp,
-} from '../../test-utils/renderApp';
-
-const BUY = 'Buy for $29.99';
-
-const TWO_PAGE_SCRIPT = buildDocument([buildHeading(), buildAction({ startsNewPage: true })], {
-  title: 'Ёлка',
-});
+import { advanceTime, openTool, press, renderEditor } from '../../test-utils/renderApp';
 
 const ANNOTATED_SCRIPT = {
   document: buildDocument([buildHeading({ id: 'heading' })], {}, [
@@ -37,18 +16,6 @@ const ANNOTATED_SCRIPT = {
     shootDays: [{ date: '2027-01-08', dayNumber: 1, editorNotes: '' }],
   },
 };
-
-async function renderExport(script = TWO_PAGE_SCRIPT, services = createTestServices()) {
-  const app = await renderEditor(script, { services });
-  await openTool('Export');
-  return app;
-}
-
-/** Returns, for each page of the last print job, whether it has a watermark. */
-function listWatermarks(services) {
-  const pages = services.printing.jobs.at(-1).html.split('<section class="page">').slice(1);
-  return pages.map(page => page.includes('class="watermark"'));
-}
 
 function readPrivateContent([file]) {
   const { document, productionData } = parseLantern(file.content.text);
@@ -193,129 +160,5 @@ describe('an interrupted export', () => {
     await press('Retry');
 
     expect(services.sharing.sharedFiles).toHaveLength(1);
-  });
-});
-
-describe('Pro', () => {
-  it('carries on with the Fountain export after a purchase', async () => {
-    const { services } = await renderExport();
-    await press('Fountain');
-
-    await press(BUY);
-    await advanceTime();
-
-    expect(services.sharing.sharedFiles).toMatchObject([{ name: 'Ёлка.fountain' }]);
-  });
-
-  it('prints no watermark after a restore', async () => {
-    const { services, store } = await renderExport();
-    services.billing.isOwned = true;
-    await press('Clean PDF');
-
-    await press('Restore purchase');
-    await advanceTime();
-
-    expect(listWatermarks(services)).toEqual([false, false]);
-    expect(store.getState().pro.entitlement.source).toBe('restore');
-  });
-
-  it('prints no watermark after a purchase and a restart with no connection', async () => {
-    const { services } = await renderExport();
-    await press('Fountain');
-    await press(BUY);
-    services.billing.fault = 'unavailable';
-
-    await restartApp(services);
-    await openScriptRow('Ёлка');
-    await openTool('Export');
-    await press('PDF');
-
-    expect(listWatermarks(services)).toEqual([false, false]);
-  });
-
-  it.each([
-    ['declined', BUY, 'The store declined the purchase.'],
-    ['cancelled', BUY, 'Purchase cancelled. You weren’t charged.'],
-    ['none', 'Restore purchase', 'This store account has no Pro purchase.'],
-  ])('changes nothing and shows a toast on a refusal (%s, %s)', async (fault, control, message) => {
-    const { services, store } = await renderExport();
-    services.billing.fault = fault;
-    await press('Fountain');
-
-    await press(control);
-
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(store.getState().pro.entitlement).toBeNull();
-  });
-
-  it('shows that it is owned after a purchase from Settings', async () => {
-    await renderApp();
-    await press('Settings');
-    await press('Fanoos Pro');
-
-    await press(BUY);
-
-    expect(screen.getByText(/Pro is yours for good/)).toBeOnTheScreen();
-  });
-
-  it('offers no purchase in a build without a store', async () => {
-    await renderExport(TWO_PAGE_SCRIPT, { ...createTestServices(), billing: unavailableBilling });
-
-    await press('Fountain');
-
-    expect(screen.getByText(/store isn’t available/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Buy/ })).toBeNull();
-  });
-});
-
-describe('title page and paper', () => {
-  it('prints the edited title page on the chosen paper', async () => {
-    const { services } = await renderExport();
-    await press('Title page and paper');
-    await fillField('Author', 'Вера Соколова');
-    await press('A4', 'radio');
-    await press('Back');
-
-    await press('PDF');
-
-    expect(services.printing.jobs).toEqual([
-      { width: 595, height: 842, html: expect.stringContaining('Вера Соколова') },
-    ]);
-  });
-
-  describe('a date in Arabic text', () => {
-    async function enterDraftDate(text) {
-      const { store } = await renderEditor(TWO_PAGE_SCRIPT);
-      await openTool('Title page and paper');
-      await fillField('Draft date', text);
-      return store;
-    }
-
-    it('reads left to right once the field loses the focus', async () => {
-      await enterDraftDate('مسودة 2027-01-08');
-      expect(screen.getByLabelText('Draft date')).toHaveDisplayValue('مسودة 2027-01-08');
-
-      fireEvent(screen.getByLabelText('Draft date'), 'blur');
-
-      expect(screen.getByLabelText('Draft date')).toHaveDisplayValue(
-        'مسودة \u20662027-01-08\u2069',
-      );
-    });
-
-    it('is stored without isolates', async () => {
-      const store = await enterDraftDate('مسودة \u20662027-01-09\u2069');
-
-      expect(selectScript(store.getState()).titlePage.draftDate).toBe('مسودة 2027-01-09');
-    });
-  });
-
-  it('changes the language and bilingual setting of the script', async () => {
-    const { store } = await renderEditor(TWO_PAGE_SCRIPT);
-    await openTool('Title page and paper');
-
-    await press('العربية', 'radio');
-    await press('Bilingual', 'switch');
-
-    expect(selectScript(store.getState())).toMatchObject({ language: 'ar', bilingual: true });
   });
 });
